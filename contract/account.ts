@@ -1,0 +1,65 @@
+import Joi from 'joi';
+import { emailField, lineField, parsedField } from './fields';
+
+export interface User {
+  id: string;
+  email: string;
+  /** Null until a new user has picked it; so is `homeZip`. */
+  displayName: string | null;
+  homeZip: string | null;
+  createdAt: string;
+  pushToken: string | null;
+  notifyEmail: boolean;
+  notifyPush: boolean;
+  orgId: string | null;
+  sponsorId: string | null;
+}
+
+export interface SignedIn {
+  sessionToken: string;
+  user: User;
+}
+
+export const SIGN_IN_MINUTES = 15;
+
+export const signInRequestSchema = Joi.object<{ email: string }>({ email: emailField('E-mail').required() });
+
+export const signInCodeField = parsedField(
+  'Code',
+  'must be the six digits from the e-mail',
+  (text) => /^\d{6}$/.exec(text.replace(/[\s-]/g, ''))?.[0],
+);
+
+export type SignInProof = { token: string } | { email: string; code: string };
+
+export const signInProofSchema = Joi.object<SignInProof>({
+  token: Joi.string().trim().max(200).label('Token'),
+  email: emailField('E-mail'),
+  code: signInCodeField,
+})
+  .xor('token', 'code')
+  .and('email', 'code')
+  .label('A sign-in');
+
+/** Takes ZIP+4, and four digits where a spreadsheet has dropped the leading zero. */
+export const homeZipField = parsedField('Home ZIP code', 'must be five digits', (text) =>
+  /^(\d{4}(?=$)|\d{5})(?:[\s-]*\d{4})?$/.exec(text)?.[1]?.padStart(5, '0'),
+);
+
+export const displayNameField = lineField('Display name', 60);
+
+export interface UserChanges {
+  displayName?: string;
+  homeZip?: string;
+  pushToken?: string | null;
+  notifyEmail?: boolean;
+  notifyPush?: boolean;
+}
+
+export const userChangesSchema = Joi.object<UserChanges>({
+  displayName: displayNameField,
+  homeZip: homeZipField,
+  pushToken: lineField('Push token', 500).allow(null),
+  notifyEmail: Joi.boolean().label('E-mail notices'),
+  notifyPush: Joi.boolean().label('Push notices'),
+});

@@ -1,0 +1,136 @@
+import Joi from 'joi';
+import { areaSchema, type Area } from './areas';
+import type { PaymentMethod } from './donations';
+import {
+  endInstantField,
+  idField,
+  instantField,
+  lineField,
+  paragraphsField,
+  wholeNumberField,
+} from './fields';
+import { centsField, type CentsRange } from './money';
+import type { CouponOffer } from './sponsorships';
+import { timeZoneField } from './time';
+
+export const CAMPAIGN_TYPES = ['fundraising', 'coupon_night', 'volunteering'] as const;
+export type CampaignType = (typeof CAMPAIGN_TYPES)[number];
+export type CampaignState = 'draft' | 'scheduled' | 'active' | 'ended' | 'cancelled';
+export type RoleMode = 'in_person' | 'virtual';
+
+export const GOAL_RANGE: CentsRange = { min: 100, max: 10_000_000_000 };
+export const MAX_ROLES = 100;
+
+export interface RoleInput {
+  /** Names the role that an edit keeps, with its pledges. */
+  id?: string;
+  title: string;
+  shiftStart: string;
+  shiftEnd: string;
+  mode: RoleMode;
+  slots: number;
+  location?: string;
+}
+
+export interface VolunteerRole extends Omit<RoleInput, 'location'> {
+  id: string;
+  campaignId: string;
+  filled: number;
+  /** Null where the role is virtual and the viewer is neither its organizer nor approved for it. */
+  location: string | null;
+}
+
+export interface CampaignInput {
+  type: CampaignType;
+  title: string;
+  description?: string;
+  goalCents?: number | null;
+  startAt: string;
+  endAt: string;
+  timeZone: string;
+  area?: Area;
+  roles?: RoleInput[];
+}
+
+/** A campaign as lists show it. */
+export interface CampaignSummary {
+  id: string;
+  orgId: string;
+  orgName: string;
+  type: CampaignType;
+  title: string;
+  goalCents: number | null;
+  raisedCents: number;
+  startAt: string;
+  endAt: string;
+  timeZone: string;
+  state: CampaignState;
+}
+
+export interface Campaign extends CampaignSummary {
+  description: string;
+  area: Area;
+  orgVerified: boolean;
+  thumbnailUrl: string | null;
+  roles: VolunteerRole[];
+  /** The offers that a gift or a completed pledge can earn now. */
+  offers: CouponOffer[];
+  /** Why Donate is disabled, or null while gifts are taken. */
+  giftsClosedReason: string | null;
+  paymentMethods: PaymentMethod[];
+  favorited: boolean;
+}
+
+/** The campaign that a pledge, sponsorship or coupon belongs to. */
+export type CampaignRef = Pick<CampaignSummary, 'id' | 'orgId' | 'orgName' | 'title' | 'timeZone'>;
+
+/** Open campaigns are listed, and take pledges and sponsorships. */
+export function isOpen(state: CampaignState): boolean {
+  return state === 'scheduled' || state === 'active';
+}
+
+export function raisesMoney(type: CampaignType): boolean {
+  return type !== 'volunteering';
+}
+
+export const roleSchema = Joi.object<
+  RoleInput,
+  false,
+  RoleInput & Pick<VolunteerRole, 'campaignId' | 'filled'>
+>({
+  id: idField('Role'),
+  title: lineField('Role title', 100).required(),
+  shiftStart: instantField('Shift start').required(),
+  shiftEnd: endInstantField('Shift end', 'shiftStart').required(),
+  mode: Joi.string().valid('in_person', 'virtual').required().label('Mode'),
+  slots: wholeNumberField('Slots', 1, 10_000).required(),
+  location: paragraphsField('Location', 500).allow(''),
+  // Dropped rather than refused, so that a role can be sent back as it was read.
+  campaignId: Joi.any().strip(),
+  filled: Joi.any().strip(),
+});
+
+export const campaignChangesSchema = Joi.object<Partial<CampaignInput>>({
+  type: Joi.string()
+    .valid(...CAMPAIGN_TYPES)
+    .label('Type'),
+  title: lineField('Title', 150),
+  description: paragraphsField('Description', 5000).allow(''),
+  goalCents: centsField('Goal', GOAL_RANGE).allow(null),
+  startAt: instantField('Start'),
+  endAt: endInstantField('End', 'startAt'),
+  timeZone: timeZoneField,
+  area: areaSchema.label('Area'),
+  roles: Joi.array()
+    .items(roleSchema)
+    .max(MAX_ROLES)
+    .message(`A campaign can have at most ${MAX_ROLES} roles`)
+    .unique('id', { ignoreUndefined: true })
+    .message('The same role is given twice')
+    .label('Roles'),
+});
+
+export const newCampaignSchema = campaignChangesSchema.fork(
+  ['type', 'title', 'startAt', 'endAt', 'timeZone'],
+  (field) => field.required(),
+) as Joi.ObjectSchema<CampaignInput>;

@@ -1,0 +1,24 @@
+import Joi from 'joi';
+import type { CampaignRef } from './campaigns';
+import { lineField } from './fields';
+import type { CouponOffer } from './sponsorships';
+
+export type CouponState = 'issued' | 'redeemed' | 'expired';
+
+export interface Coupon {
+  id: string;
+  offerId: string;
+  code: string;
+  state: CouponState;
+  issuedAt: string;
+  redeemedAt: string | null;
+  offer: CouponOffer;
+  campaign: CampaignRef;
+}
+
+export const redemptionSchema = Joi.object<{ code: string }>({
+  code: lineField('Coupon code', 100)
+    .replace(/[\s\u2010-\u2015-]/g, '')
+    .uppercase()
+    .required(),
+});

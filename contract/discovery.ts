@@ -1,0 +1,57 @@
+import Joi from 'joi';
+import { latitudeField, longitudeField, MAX_AREAS, type Area } from './areas';
+import { wholeNumberField } from './fields';
+import type { Point } from './geo';
+import { limitField, type PageQuery } from './paging';
+
+export const DISCOVER_KINDS = ['nonprofits', 'sponsors', 'campaigns'] as const;
+export type DiscoverKind = (typeof DISCOVER_KINDS)[number];
+
+export const WIDEN_STEPS = [0, 10, 25, 50, 100] as const;
+
+export interface DiscoverQuery extends Point, PageQuery {
+  kind: DiscoverKind;
+  widen: number;
+}
+
+export interface DiscoverItem {
+  id: string;
+  name: string;
+  impactScore: number;
+  distanceMiles: number;
+  milesOutside: number;
+  areaLabel: string;
+  areas: Area[];
+  thumbnailUrl: string | null;
+  /** A nonprofit with, or a campaign that is, a scheduled or active campaign of that sort. */
+  openToGive: boolean;
+  openToVolunteer: boolean;
+  /** Null on all but campaigns. */
+  orgName: string | null;
+}
+
+const rankedPageFields = { cursor: Joi.string().max(200).empty('').label('Cursor'), limit: limitField };
+
+export const discoverQuerySchema = Joi.object<DiscoverQuery>({
+  kind: Joi.string()
+    .valid(...DISCOVER_KINDS)
+    .required()
+    .label('Kind'),
+  lat: latitudeField.required(),
+  lng: longitudeField.required(),
+  widen: Joi.number()
+    .valid(...WIDEN_STEPS)
+    .default(0)
+    .label('Widen'),
+  ...rankedPageFields,
+});
+
+/** Campaigns whose circle overlaps one of the signed-in sponsor's own, chosen by its position in `areas`. */
+export interface UpcomingQuery extends PageQuery {
+  area: number;
+}
+
+export const upcomingQuerySchema = Joi.object<UpcomingQuery>({
+  area: wholeNumberField('Area', 0, MAX_AREAS - 1).default(0),
+  ...rankedPageFields,
+});

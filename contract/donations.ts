@@ -1,0 +1,44 @@
+import Joi from 'joi';
+import type { Coupon } from './coupons';
+import { idField } from './fields';
+import { centsField, type CentsRange } from './money';
+
+export type PaymentMethod = 'wallet' | 'paypal';
+export type DonationState = 'pending' | 'succeeded' | 'failed' | 'refunded';
+
+export const GIFT_RANGE: CentsRange = { min: 100, max: 1_000_000 };
+
+export interface DonationInput {
+  campaignId: string;
+  amountCents: number;
+  method: PaymentMethod;
+}
+
+export interface Donation extends DonationInput {
+  id: string;
+  userId: string | null;
+  state: DonationState;
+  createdAt: string;
+  /** Where the donor approves the payment, while it is pending. */
+  approveUrl: string | null;
+  /** PayPal's capture id: the receipt's transaction ID. */
+  providerRef: string | null;
+  succeededAt: string | null;
+  refundedCents: number;
+  /** What to tell the donor of a failed gift, including when it may still go through. */
+  failureReason: string | null;
+  /** These four are copied at the time of the gift. */
+  campaignTitle: string;
+  orgName: string;
+  orgTaxId: string;
+  timeZone: string;
+  coupons: Coupon[];
+  /** The receipt's words on goods, services and deductibility, once there is a receipt. */
+  taxStatement: string | null;
+}
+
+export const newDonationSchema = Joi.object<DonationInput>({
+  campaignId: idField('Campaign').required(),
+  amountCents: centsField('Amount', GIFT_RANGE).required(),
+  method: Joi.string().valid('wallet', 'paypal').required().label('Payment method'),
+});

@@ -1,0 +1,59 @@
+import type { Area } from './areas';
+
+export interface Point {
+  lat: number;
+  lng: number;
+}
+
+export const EARTH_RADIUS_MILES = 3958.7613;
+
+export function toRadians(degrees: number): number {
+  return (degrees * Math.PI) / 180;
+}
+
+export function centerOf(area: Area): Point {
+  return { lat: area.centerLat, lng: area.centerLng };
+}
+
+/** Great-circle miles, by the haversine: the `acos` form gives NaN for some points measured to themselves. */
+export function milesBetween(a: Point, b: Point): number {
+  const haversine =
+    Math.sin(toRadians(b.lat - a.lat) / 2) ** 2 +
+    Math.cos(toRadians(a.lat)) * Math.cos(toRadians(b.lat)) * Math.sin(toRadians(b.lng - a.lng) / 2) ** 2;
+  return 2 * EARTH_RADIUS_MILES * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+export interface AreaReach {
+  /** Whether a search from the point, with this widening, lists the circles' owner. */
+  matches: boolean;
+  /** To the nearest centre among the matching circles, or Infinity where none matches. */
+  distanceMiles: number;
+  /** To the nearest edge, or 0 inside a circle. */
+  milesOutside: number;
+  /** The circle that gave `milesOutside`: the nearest centre, where several contain the point. */
+  areaLabel: string;
+}
+
+/** The matching rule. The search index is its only twin, and is tested against it. */
+export function reachOf(areas: readonly Area[], point: Point, widenMiles = 0): AreaReach {
+  const reach = { matches: false, distanceMiles: Infinity, milesOutside: Infinity, areaLabel: '' };
+  let labelledCenterMiles = Infinity;
+  for (const area of areas) {
+    const miles = milesBetween(point, centerOf(area));
+    if (miles <= area.radiusMiles + widenMiles) {
+      reach.matches = true;
+      reach.distanceMiles = Math.min(reach.distanceMiles, miles);
+    }
+    const outside = Math.max(0, miles - area.radiusMiles);
+    if (outside < reach.milesOutside || (outside === reach.milesOutside && miles < labelledCenterMiles)) {
+      reach.milesOutside = outside;
+      reach.areaLabel = area.label;
+      labelledCenterMiles = miles;
+    }
+  }
+  return reach;
+}
+
+export function liesInside(inner: Area, outer: Area): boolean {
+  return milesBetween(centerOf(inner), centerOf(outer)) + inner.radiusMiles <= outer.radiusMiles;
+}

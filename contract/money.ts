@@ -1,0 +1,68 @@
+import Joi from 'joi';
+
+/** `$1,250.00`. */
+export function formatCents(cents: number): string {
+  const size = Math.abs(cents);
+  const dollars = String(Math.floor(size / 100)).replace(/\B(?=(\d{3})+$)/g, ',');
+  return `${cents < 0 ? '-' : ''}$${dollars}.${String(size % 100).padStart(2, '0')}`;
+}
+
+/** `$25`, but `$19.99`. */
+export function formatCentsShort(cents: number): string {
+  return formatCents(cents).replace(/\.00$/, '');
+}
+
+// Each captures the dollars and the cents. A comma before one or two last digits is a decimal mark.
+const AMOUNT_SPELLINGS = [
+  /^(\d*)(?:[.,](\d{0,2}))?$/,
+  /^([1-9]\d{0,2}(?:[, ]\d{3})+)(?:\.(\d{0,2}))?$/,
+  /^([1-9]\d{0,2}(?:[. ]\d{3})+),(\d{1,2})$/,
+];
+
+/** Cents from dollars as people type them, or null where the text is not one plain amount. */
+export function parseDollars(typed: string): number | null {
+  const text = typed
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^(usd|us\$|\$) ?| ?(usd|dollars?|\$)$/gi, '');
+  const parts = AMOUNT_SPELLINGS.map((spelling) => spelling.exec(text)).find(Boolean);
+  if (!parts || !/\d/.test(text)) return null;
+  const [, dollars = '', cents = ''] = parts;
+  return Number(dollars.replace(/\D/g, '')) * 100 + Number(cents.padEnd(2, '0'));
+}
+
+export interface CentsRange {
+  min: number;
+  max: number;
+}
+
+function rangeAdvice({ min, max }: CentsRange): string {
+  return `{#label} must be from ${formatCentsShort(min)} to ${formatCentsShort(max)}`;
+}
+
+/** Whole cents, as the API takes them. */
+export function centsField(label: string, range: CentsRange): Joi.NumberSchema {
+  return Joi.number()
+    .strict()
+    .integer()
+    .message('{#label} must be in whole cents')
+    .min(range.min)
+    .message(rangeAdvice(range))
+    .max(range.max)
+    .message(rangeAdvice(range))
+    .label(label);
+}
+
+/** Dollars as typed in a form, converted to cents. */
+export function typedDollarsField(label: string, range: CentsRange): Joi.StringSchema {
+  return Joi.string()
+    .trim()
+    .label(label)
+    .custom((text: string, helpers) => {
+      const cents = parseDollars(text);
+      if (cents === null) {
+        return helpers.message({ custom: '{#label} must be dollars with at most two decimals, like 19.99' });
+      }
+      return cents < range.min || cents > range.max ? helpers.message({ custom: rangeAdvice(range) }) : cents;
+    });
+}

@@ -1,0 +1,104 @@
+import Joi from 'joi';
+import type { CampaignRef, VolunteerRole } from './campaigns';
+import { idField, paragraphsField, parsedField } from './fields';
+import { pageFields, type PageQuery } from './paging';
+
+export const PLEDGE_STATES = [
+  'pending',
+  'approved',
+  'declined',
+  'cancelled',
+  'reported',
+  'completed',
+  'disputed',
+] as const;
+export type PledgeState = (typeof PLEDGE_STATES)[number];
+
+/** The states in which a pledge counts towards its role's `filled`. */
+export const SLOT_HOLDING_STATES: readonly PledgeState[] = ['approved', 'reported', 'completed', 'disputed'];
+export const LIVE_PLEDGE_STATES: readonly PledgeState[] = ['pending', ...SLOT_HOLDING_STATES];
+
+export type PledgeMove = 'approve' | 'decline' | 'cancel' | 'report' | 'confirm' | 'dispute';
+
+interface MoveRule {
+  by: 'organizer' | 'volunteer';
+  from: readonly PledgeState[];
+  to: PledgeState;
+}
+
+export const PLEDGE_MOVES: Record<PledgeMove, MoveRule> = {
+  approve: { by: 'organizer', from: ['pending'], to: 'approved' },
+  decline: { by: 'organizer', from: ['pending'], to: 'declined' },
+  cancel: { by: 'volunteer', from: ['pending', 'approved'], to: 'cancelled' },
+  report: { by: 'volunteer', from: ['approved', 'disputed'], to: 'reported' },
+  confirm: { by: 'organizer', from: ['reported'], to: 'completed' },
+  dispute: { by: 'organizer', from: ['reported'], to: 'disputed' },
+};
+
+export interface Pledge {
+  id: string;
+  userId: string | null;
+  roleId: string;
+  note: string;
+  state: PledgeState;
+  reportedHours: number | null;
+  reportNote: string | null;
+  decisionReason: string | null;
+  createdAt: string;
+  role: VolunteerRole;
+  campaign: CampaignRef;
+  /** Null once the volunteer has deleted their account. */
+  volunteer: { displayName: string | null; email: string } | null;
+}
+
+export interface PledgeInput {
+  roleId: string;
+  note?: string;
+}
+
+export interface CompletionReport {
+  hours: number;
+  note?: string;
+}
+
+export const pledgeNoteField = paragraphsField('Note', 1000).allow('');
+
+export const newPledgeSchema = Joi.object<PledgeInput>({
+  roleId: idField('Role').required(),
+  note: pledgeNoteField,
+});
+
+const HOURS_ADVICE = 'must be from 0.5 to 24, with at most two decimals';
+
+// Two decimals keep an hour's worth in whole cents.
+function readHours(text: string): number | null {
+  const digits = /^(\d*[.,]?\d{0,2}) ?(h|hrs?|hours?)?$/i.exec(text)?.[1];
+  const hours = Number(digits?.replace(',', '.'));
+  return hours >= 0.5 && hours <= 24 ? hours : null;
+}
+
+export const completionReportSchema = Joi.object<CompletionReport>({
+  hours: Joi.alternatives()
+    .conditional(Joi.string().allow(''), {
+      then: parsedField('Hours', HOURS_ADVICE, readHours),
+      otherwise: Joi.number().custom(
+        (hours: number, helpers) =>
+          readHours(String(hours)) ?? helpers.message({ custom: `Hours ${HOURS_ADVICE}` }),
+      ),
+    })
+    .required()
+    .label('Hours'),
+  note: pledgeNoteField,
+});
+
+export interface PledgeQueueQuery extends PageQuery {
+  state: PledgeState;
+}
+
+export const pledgeQueueQuerySchema = Joi.object<PledgeQueueQuery>({
+  state: Joi.string()
+    .valid(...PLEDGE_STATES)
+    .default('pending')
+    .label('State'),
+  ...pageFields,
+});

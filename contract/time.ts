@@ -1,0 +1,62 @@
+import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns';
+import { parsedField } from './fields';
+
+function knownZone(name: string): string | null {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone: name }).format();
+    return name;
+  } catch {
+    return null;
+  }
+}
+
+export const timeZoneField = parsedField('Time zone', 'must be a name like America/New_York', knownZone);
+
+/** A reading of a wall clock: `YYYY-MM-DD` and `HH:mm`. */
+export interface WallTime {
+  day: string;
+  time: string;
+}
+
+function inZone(instant: Date | string, timeZone: string): TZDate {
+  return new TZDate(new Date(instant).getTime(), timeZone);
+}
+
+export function toWallTime(instant: Date | string, timeZone: string): WallTime {
+  const local = inZone(instant, timeZone);
+  return { day: format(local, 'yyyy-MM-dd'), time: format(local, 'HH:mm') };
+}
+
+export function fromWallTime({ day, time }: WallTime, timeZone: string): string {
+  const [year = NaN, month = NaN, date = NaN] = day.split('-').map(Number);
+  const [hours = NaN, minutes = NaN] = time.split(':').map(Number);
+  return new Date(new TZDate(year, month - 1, date, hours, minutes, timeZone).getTime()).toISOString();
+}
+
+/** Whether the whole of a `YYYY-MM-DD` day is over in that zone. */
+export function dayHasPassed(day: string, timeZone: string, now = new Date()): boolean {
+  return toWallTime(now, timeZone).day > day;
+}
+
+/** `Mar 20, 2030`. */
+export function formatDate(instant: Date | string, timeZone: string): string {
+  return format(inZone(instant, timeZone), 'MMM d, yyyy');
+}
+
+/** `Mar 20, 2030`, from `2030-03-20`. */
+export function formatDay(day: string): string {
+  return formatDate(`${day}T00:00:00Z`, 'UTC');
+}
+
+/** `Wed, Mar 20, 2030, 10:00 AM – 1:00 PM EDT`, naming the second day only where it differs. */
+export function formatSpan(start: Date | string, end: Date | string, timeZone: string): string {
+  const dayAndTime = 'EEE, MMM d, yyyy, h:mm a';
+  const sameDay = toWallTime(start, timeZone).day === toWallTime(end, timeZone).day;
+  const zoneName = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'short' })
+    .format(new Date(end))
+    .split(' ')
+    .pop();
+  const from = format(inZone(start, timeZone), dayAndTime);
+  return `${from} – ${format(inZone(end, timeZone), sameDay ? 'h:mm a' : dayAndTime)} ${zoneName}`;
+}
