@@ -20,6 +20,12 @@ export interface SignedIn {
   user: User;
 }
 
+export interface SignInRequested {
+  message: string;
+  /** Where the demo, which sends no real mail, shows it. */
+  mailboxUrl?: string;
+}
+
 export const SIGN_IN_MINUTES = 15;
 
 export const signInRequestSchema = Joi.object<{ email: string }>({ email: emailField('E-mail').required() });

@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { lineField, wholeNumberField } from './fields';
+import { lineField, listField, wholeNumberField } from './fields';
 
 export interface Area {
   label: string;
@@ -16,6 +16,11 @@ export const latitudeField = Joi.number().unsafe().min(-90).max(90).label('Latit
 export const longitudeField = Joi.number().unsafe().min(-180).max(180).label('Longitude');
 export const radiusField = wholeNumberField('Radius in miles', MIN_RADIUS_MILES, MAX_RADIUS_MILES);
 
+export const pointSchema = Joi.object<{ lat: number; lng: number }>({
+  lat: latitudeField.required(),
+  lng: longitudeField.required(),
+});
+
 export const areaSchema = Joi.object<Area>({
   label: lineField('Area name', 100).required(),
   centerLat: latitudeField.required(),
@@ -23,10 +28,11 @@ export const areaSchema = Joi.object<Area>({
   radiusMiles: radiusField.required(),
 });
 
-export const areasSchema = Joi.array()
-  .items(areaSchema)
+export const areasSchema = listField(
+  'Areas',
+  areaSchema,
+  MAX_AREAS,
+  `A profile can have at most ${MAX_AREAS} areas`,
+)
   .min(1)
-  .message('Add at least one area')
-  .max(MAX_AREAS)
-  .message(`A profile can have at most ${MAX_AREAS} areas`)
-  .label('Areas');
+  .message('Add at least one area');

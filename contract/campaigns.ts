@@ -6,6 +6,7 @@ import {
   idField,
   instantField,
   lineField,
+  listField,
   paragraphsField,
   wholeNumberField,
 } from './fields';
@@ -121,13 +122,7 @@ export const campaignChangesSchema = Joi.object<Partial<CampaignInput>>({
   endAt: endInstantField('End', 'startAt'),
   timeZone: timeZoneField,
   area: areaSchema.label('Area'),
-  roles: Joi.array()
-    .items(roleSchema)
-    .max(MAX_ROLES)
-    .message(`A campaign can have at most ${MAX_ROLES} roles`)
-    .unique('id', { ignoreUndefined: true })
-    .message('The same role is given twice')
-    .label('Roles'),
+  roles: listField('Roles', roleSchema, MAX_ROLES, `A campaign can have at most ${MAX_ROLES} roles`),
 });
 
 export const newCampaignSchema = campaignChangesSchema.fork(

@@ -83,8 +83,23 @@ export function wholeNumberField(label: string, min: number, max: number): Joi.N
     .messages({ 'number.base': range, 'number.integer': range, 'number.min': range, 'number.max': range });
 }
 
+/** A list whose items are not looked at once it is too long, so that a huge one is refused quickly. */
+export function listField(label: string, item: Joi.Schema, max: number, tooMany: string): Joi.ArraySchema {
+  return Joi.array()
+    .label(label)
+    .when('.length', {
+      is: Joi.number().max(max),
+      then: Joi.array().items(item),
+      otherwise: Joi.array().max(max).message(tooMany),
+    });
+}
+
 export interface Decision {
   reason: string;
 }
 
-export const decisionSchema = Joi.object<Decision>({ reason: paragraphsField('Reason', 500).required() });
+const reasonField = paragraphsField('Reason', 500);
+
+export const decisionSchema = Joi.object<Decision>({ reason: reasonField.required() });
+
+export const optionalDecisionSchema = Joi.object<Partial<Decision>>({ reason: reasonField.empty('') });

@@ -2,6 +2,8 @@ import type { Target } from './favorites';
 
 export const APP_NAME = 'Goodround';
 export const APP_SCHEME = 'goodround';
+/** The iOS bundle identifier and the Android package. */
+export const APP_ID = 'org.goodround.app';
 
 /** The paths that the server puts in links and that the app opens. */
 export const LINK_PATHS = {

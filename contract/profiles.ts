@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import { areasSchema, type Area } from './areas';
-import { emailField, lineField, paragraphsField, parsedField } from './fields';
+import { emailField, lineField, listField, paragraphsField, parsedField } from './fields';
 import type { Impact } from './score';
 import { videoLinkField } from './video';
 
@@ -104,20 +104,22 @@ export function formatTaxId(taxId: string): string {
   return `${taxId.slice(0, 2)}-${taxId.slice(2)}`;
 }
 
+const tooManyVideos = `A profile can have at most ${MAX_VIDEOS} videos`;
+
 const profileFields = {
   contact: paragraphsField('Contact', 500).allow(''),
   areas: areasSchema,
-  imageUrls: Joi.array()
-    .items(Joi.string().trim().max(500).label('Image'))
-    .max(MAX_IMAGES)
-    .message(`A profile can have at most ${MAX_IMAGES} images`)
-    .label('Images'),
-  videoUrls: Joi.array()
-    .items(videoLinkField.allow(''))
+  imageUrls: listField(
+    'Images',
+    lineField('Image', 500),
+    MAX_IMAGES,
+    `A profile can have at most ${MAX_IMAGES} images`,
+  ),
+  // Blank and repeated links do not count, so the limit proper comes after they are dropped.
+  videoUrls: listField('Videos', videoLinkField.allow(''), MAX_VIDEOS * 3, tooManyVideos)
     .custom((links: string[]) => [...new Set(links.filter(Boolean))])
     .max(MAX_VIDEOS)
-    .message(`A profile can have at most ${MAX_VIDEOS} videos`)
-    .label('Videos'),
+    .message(tooManyVideos),
 };
 
 const required = (field: Joi.Schema): Joi.Schema => field.required();
