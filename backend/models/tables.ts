@@ -13,6 +13,7 @@ import type {
 import type { ColumnType, Generated, JSONColumnType, Kysely, Selectable, Transaction } from 'kysely';
 import { v7 } from 'uuid';
 import type { DonationTables } from './donationTables';
+import type { TaxTables } from './taxTables';
 
 /** Ids rise with time, so a list that is ordered and paged by id is in order of creation. */
 export function newId(): string {
@@ -49,7 +50,7 @@ interface AccountTables {
     userId: string;
     key: string;
     requestHash: string;
-    resultId: string | null;
+    resultId: string;
     createdAt: Generated<Date>;
   };
   favorites: { id: string; userId: string; targetType: TargetType; targetId: string };
@@ -112,6 +113,8 @@ interface CampaignTables {
     type: CampaignType;
     /** Scheduled, active and ended are not stored: they follow the clock. */
     status: Generated<'draft' | 'published' | 'cancelled'>;
+    /** Null on a draft, and on one cancelled as a draft, which stays private. */
+    publishedAt: Date | null;
     title: string;
     description: Generated<string>;
     goalCents: number | null;
@@ -176,7 +179,7 @@ interface CampaignTables {
   };
 }
 
-export type Tables = AccountTables & ProfileTables & CampaignTables & DonationTables;
+export type Tables = AccountTables & ProfileTables & CampaignTables & DonationTables & TaxTables;
 export type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 
 /** The database, or a transaction on it. */

@@ -11,6 +11,8 @@ export interface Context {
   /** The address used in links, with no slash at its end. */
   publicUrl: string;
   uploadsDir: string;
+  /** Aborted as the process stops. Long jobs watch it. */
+  stopping: AbortSignal;
   log: Logger;
   db: Db;
   mailer: Mailer;

@@ -9,6 +9,8 @@ export interface Mail {
 }
 
 export interface Mailer {
+  /** Where mail can be read, for a mailer that keeps it instead of sending it. */
+  mailboxUrl?: string;
   send(mail: Mail): Promise<void>;
   close(): void;
 }

@@ -42,7 +42,7 @@ create table idempotency_keys (
   user_id uuid not null references users on delete cascade,
   key text not null,
   request_hash text not null,
-  result_id uuid,
+  result_id uuid not null,
   created_at timestamptz not null default now(),
   primary key (user_id, key)
 );
@@ -125,6 +125,7 @@ create table campaigns (
   org_id uuid not null references profiles,
   type text not null check (type in ('fundraising', 'coupon_night', 'volunteering')),
   status text not null default 'draft' check (status in ('draft', 'published', 'cancelled')),
+  published_at timestamptz,
   title text not null,
   description text not null default '',
   goal_cents bigint,

@@ -1,0 +1,3 @@
+export interface TaxTables {
+  taxSyncs: { finishedAt: Date };
+}
