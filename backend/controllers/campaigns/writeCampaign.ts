@@ -1,0 +1,103 @@
+import { raisesMoney, type Campaign, type CampaignInput } from '@goodround/contract';
+import { isPast } from 'date-fns';
+import { conflict, invalid } from '../../config/refusal';
+import { currentRoles, stateOf } from '../../models/campaigns';
+import { relist } from '../../models/listings';
+import { ownProfile, requireOwner } from '../../models/profiles';
+import { newId, type Row, type Trx } from '../../models/tables';
+import { closeCampaign } from '../../rules/closeCampaign';
+import { replaceRoles } from '../../rules/replaceRoles';
+import { lockCampaign, lockProfiles, write, type LockedCampaign } from '../../rules/transaction';
+import type { Context } from '../../services/context';
+import { readCampaign } from './readCampaign';
+
+export async function createCampaign(
+  context: Context,
+  userId: string,
+  { area, roles = [], ...input }: CampaignInput,
+): Promise<Campaign> {
+  const id = newId();
+  await write(context.db, async (trx) => {
+    const org = await ownProfile(trx, userId, 'org');
+    await lockProfiles(trx, [org.id]);
+    const campaign = await trx
+      .insertInto('campaigns')
+      .values({ ...input, id, orgId: org.id, area: JSON.stringify(area ?? org.areas[0]) })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await replaceRoles(trx, campaign, roles);
+  });
+  return readCampaign(context, id, userId);
+}
+
+/** Runs an organizer's change on a campaign that is not yet over, and shows it in the next search. */
+async function changeCampaign(
+  context: Context,
+  userId: string,
+  id: string,
+  change: (trx: Trx, locked: LockedCampaign) => Promise<void>,
+): Promise<Campaign> {
+  await write(context.db, async (trx) => {
+    const locked = await lockCampaign(trx, id);
+    requireOwner(locked.org, userId);
+    const state = stateOf(locked.campaign);
+    if (state === 'ended' || state === 'cancelled') throw conflict(`This campaign is already ${state}`);
+    await change(trx, locked);
+    await relist(trx, [locked.org.id]);
+  });
+  return readCampaign(context, id, userId);
+}
+
+function checkEdit(campaign: Row<'campaigns'>, changes: Partial<CampaignInput>): void {
+  const endAt = new Date(changes.endAt ?? campaign.endAt);
+  if (endAt <= new Date(changes.startAt ?? campaign.startAt))
+    throw invalid({ endAt: 'End must be after the start' });
+  if (campaign.status !== 'published') return;
+  if (isPast(endAt))
+    throw invalid({ endAt: 'End must be in the future. To stop now, cancel or end the campaign.' });
+  if (changes.type && changes.type !== campaign.type)
+    throw conflict('A published campaign cannot change its type');
+}
+
+export function editCampaign(
+  context: Context,
+  userId: string,
+  id: string,
+  changes: Partial<CampaignInput>,
+): Promise<Campaign> {
+  return changeCampaign(context, userId, id, async (trx, { campaign }) => {
+    checkEdit(campaign, changes);
+    const { area = campaign.area, roles, ...columns } = changes;
+    const edited = await trx
+      .updateTable('campaigns')
+      .set({ ...columns, area: JSON.stringify(area) })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    if (roles) await replaceRoles(trx, edited, roles);
+    else if (raisesMoney(edited.type) && (await currentRoles(trx, id)).length > 0) {
+      throw invalid({ roles: 'Remove the roles before changing the type' });
+    }
+  });
+}
+
+export function publishCampaign(context: Context, userId: string, id: string): Promise<Campaign> {
+  return changeCampaign(context, userId, id, async (trx, { campaign, org }) => {
+    if (campaign.status !== 'draft') throw conflict('This campaign is already published');
+    if (org.status === 'suspended') throw conflict('Your nonprofit is suspended, so it cannot publish');
+    if (org.status === 'draft') throw conflict("Publish your nonprofit's profile first");
+    if (isPast(campaign.endAt)) throw conflict("This campaign's end has passed. Choose a later one.");
+    if (raisesMoney(campaign.type) && !org.paypalEmail) {
+      throw conflict("Add a PayPal e-mail to your nonprofit's profile first, so that gifts can reach you");
+    }
+    await trx
+      .updateTable('campaigns')
+      .set({ status: 'published', publishedAt: new Date() })
+      .where('id', '=', id)
+      .execute();
+  });
+}
+
+export function cancelCampaign(context: Context, userId: string, id: string): Promise<Campaign> {
+  return changeCampaign(context, userId, id, (trx, { campaign }) => closeCampaign(trx, campaign));
+}
