@@ -1,0 +1,22 @@
+import { newSponsorshipSchema, optionalDecisionSchema } from '@goodround/contract';
+import { Router } from 'express';
+import { approveSponsorship, declineSponsorship, offerCoupon, withdrawSponsorship } from '../controllers/sponsorships';
+import { forUser } from '../middlewares/guards';
+
+export const sponsorshipRoutes = Router()
+  .post(
+    '/sponsorships',
+    forUser({ body: newSponsorshipSchema, creates: true }, (c) => offerCoupon(c.context, c.userId, c.body)),
+  )
+  .post(
+    '/sponsorships/:id/approve',
+    forUser({}, (c) => approveSponsorship(c.context, c.userId, c.id)),
+  )
+  .post(
+    '/sponsorships/:id/decline',
+    forUser({ body: optionalDecisionSchema }, (c) => declineSponsorship(c.context, c.userId, c.id, c.body.reason)),
+  )
+  .post(
+    '/sponsorships/:id/withdraw',
+    forUser({}, (c) => withdrawSponsorship(c.context, c.userId, c.id)),
+  );
