@@ -1,0 +1,14 @@
+import { APP_NAME } from '@goodround/contract';
+import { print, runCommand } from './runCommand';
+import { startServer } from './startServer';
+
+runCommand(async () => {
+  const server = await startServer(process.env, { sampleData: process.argv.includes('--sample-data') });
+  // A terminal and npm each pass the signal on, so it can come twice.
+  const stopAsked = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  print(`${APP_NAME} is running at ${server.url}`);
+  const { mailboxUrl } = server.context.mailer;
+  if (mailboxUrl) print(`Sign-in e-mails appear at ${mailboxUrl}`);
+  await stopAsked;
+  await server.stop();
+});
