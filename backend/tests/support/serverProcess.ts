@@ -1,0 +1,42 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+
+const ROOT = path.resolve(import.meta.dirname, '../../..');
+
+const entry = (name) => ['--import', 'tsx', `backend/cli/${name}.ts`];
+const optionsFor = (settings) => ({ cwd: ROOT, env: { PATH: process.env.PATH, ...settings } });
+
+/** The server as its own process. `stop` gives its exit code, and `output` all that it has printed. */
+export async function spawnServer(settings, ...flags) {
+  const child = spawn(process.execPath, [...entry('server'), ...flags], optionsFor(settings));
+  const exited = once(child, 'close');
+  let output = '';
+  const url = await new Promise((resolve, reject) => {
+    for (const stream of [child.stdout, child.stderr]) {
+      stream.on('data', (chunk) => {
+        output += chunk;
+        const address = /running at (\S+)\n/.exec(output)?.[1];
+        if (address) resolve(address);
+      });
+    }
+    exited.then(([code]) => reject(new Error(`The server exited with ${code}: ${output}`)));
+  });
+  return {
+    url,
+    pid: child.pid,
+    output: () => output,
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      return (await exited)[0];
+    },
+  };
+}
+
+export function runAdmin(settings, ...args) {
+  return new Promise((resolve) => {
+    execFile(process.execPath, [...entry('admin'), ...args], optionsFor(settings), (error, stdout, stderr) =>
+      resolve({ code: error?.code ?? 0, stdout, stderr }),
+    );
+  });
+}
