@@ -17,9 +17,10 @@ export function centerOf(area: Area): Point {
 
 /** Great-circle miles, by the haversine: the `acos` form gives NaN for some points measured to themselves. */
 export function milesBetween(a: Point, b: Point): number {
+  const northing = Math.sin(toRadians(b.lat - a.lat) / 2);
+  const easting = Math.sin(toRadians(b.lng - a.lng) / 2);
   const haversine =
-    Math.sin(toRadians(b.lat - a.lat) / 2) ** 2 +
-    Math.cos(toRadians(a.lat)) * Math.cos(toRadians(b.lat)) * Math.sin(toRadians(b.lng - a.lng) / 2) ** 2;
+    northing * northing + Math.cos(toRadians(a.lat)) * Math.cos(toRadians(b.lat)) * easting * easting;
   return 2 * EARTH_RADIUS_MILES * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
 
@@ -56,4 +57,17 @@ export function reachOf(areas: readonly Area[], point: Point, widenMiles = 0): A
 
 export function liesInside(inner: Area, outer: Area): boolean {
   return milesBetween(centerOf(inner), centerOf(outer)) + inner.radiusMiles <= outer.radiusMiles;
+}
+
+/** `0.4 mi`, `6 mi`. A gap is never rounded down to nothing. */
+export function formatMiles(miles: number): string {
+  return `${miles < 1 ? Math.ceil(miles * 10) / 10 : Math.round(miles)} mi`;
+}
+
+export type Vector = [x: number, y: number, z: number];
+
+/** The point on a sphere of radius 1. */
+export function toVector({ lat, lng }: Point): Vector {
+  const [phi, lambda] = [toRadians(lat), toRadians(lng)];
+  return [Math.cos(phi) * Math.cos(lambda), Math.cos(phi) * Math.sin(lambda), Math.sin(phi)];
 }

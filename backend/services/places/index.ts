@@ -1,0 +1,2 @@
+export { coverageOf, nearestPlace } from './coverage';
+export { findPlace, placeOfZip } from './findPlace';

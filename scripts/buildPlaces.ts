@@ -1,0 +1,131 @@
+import { writeFileSync } from 'node:fs';
+import { MAX_RADIUS_MILES, milesBetween, MIN_RADIUS_MILES } from '@goodround/contract';
+import { keyOf, wordsOf } from '../backend/services/places/spelling';
+import type { PlaceFile } from '../backend/services/places/table';
+import { fitCircle, roundDegrees } from './places/fitCircle';
+import {
+  countyOfZip,
+  countyOutlines,
+  foreignCities,
+  usCities,
+  usZips,
+  type SourcePlace,
+} from './places/sources';
+
+type Town = SourcePlace & { population: number };
+
+const nameKey = (name: string): string => keyOf(wordsOf(name));
+const townKey = ({ name, state }: SourcePlace): string => `${nameKey(name)} ${state}`;
+
+function groupByTown<T extends SourcePlace>(places: T[]): Map<string, T[]> {
+  const groups = new Map<string, T[]>();
+  for (const place of places) groups.set(townKey(place), [...(groups.get(townKey(place)) ?? []), place]);
+  return groups;
+}
+
+/**
+ * One town to a name in each state, so that a label always leads back to the same place. GeoNames misplaces
+ * some small towns, so the one that the post office means wins over a larger one far from its ZIP codes.
+ */
+function chooseTown(namesakes: Town[], postal: SourcePlace[]): Town {
+  const [largest, firstZip] = [namesakes[0], postal[0]];
+  if (!largest) return { ...firstZip!, population: 0 };
+  if (!firstZip || largest.population > 20_000) return largest;
+  const nearItsZips = namesakes.find((town) => postal.some((zip) => milesBetween(zip, town) < 30));
+  return nearItsZips ?? { ...largest, lat: firstZip.lat, lng: firstZip.lng };
+}
+
+const [citiesByKey, zipsByKey] = [
+  groupByTown(usCities.sort((a, b) => b.population - a.population)),
+  groupByTown(usZips),
+];
+const towns = [...new Set([...citiesByKey.keys(), ...zipsByKey.keys()])]
+  .map((key) => chooseTown(citiesByKey.get(key) ?? [], zipsByKey.get(key) ?? []))
+  .sort((a, b) => b.population - a.population);
+const townIndexes = new Map(towns.map((town, index) => [townKey(town), index]));
+const zips = usZips.map((zip) => ({ ...zip, townIndex: townIndexes.get(townKey(zip))! }));
+
+/** Shares each town's people among its ZIP codes. It only has to put counties of one name in order. */
+function estimateCountyPopulations(): Map<string | undefined, number> {
+  const zipCounts = new Map<number, number>();
+  for (const { townIndex } of zips) zipCounts.set(townIndex, (zipCounts.get(townIndex) ?? 0) + 1);
+  const populations = new Map<string | undefined, number>();
+  for (const { zip, townIndex } of zips) {
+    const share = Math.max(towns[townIndex]!.population / zipCounts.get(townIndex)!, 500);
+    populations.set(countyOfZip.get(zip), (populations.get(countyOfZip.get(zip)) ?? 0) + share);
+  }
+  return populations;
+}
+
+const COUNTY_WORDS: Record<string, string> = {
+  LA: 'Parish',
+  AK: 'Borough',
+  PR: 'Municipio',
+  MP: 'Municipality',
+  AS: 'District',
+  VI: 'Island',
+};
+const ALASKA_CENSUS_AREAS = ['016', '050', '070', '105', '158', '180', '198', '240', '261', '290'];
+
+function buildCounties(): PlaceFile['counties'] {
+  const populations = estimateCountyPopulations();
+  // Cities that belong to no county are already in the table as towns, and Guam has no counties.
+  const isCity = (state: string, code: string): boolean =>
+    ['DC', 'GU'].includes(state) || (['VA', 'MD', 'MO', 'NV'].includes(state) && code >= '510');
+  return countyOutlines
+    .filter(({ state, countyCode, outline }) => !isCity(state, countyCode) && outline.length > 0)
+    .map(({ name, state, countyCode, outline }) => {
+      const isCensusArea = state === 'AK' && ALASKA_CENSUS_AREAS.includes(countyCode);
+      const word = isCensusArea ? 'Census Area' : (COUNTY_WORDS[state] ?? 'County');
+      const { lat, lng, radiusMiles } = fitCircle(outline);
+      const radius = Math.min(MAX_RADIUS_MILES, Math.max(MIN_RADIUS_MILES, Math.ceil(radiusMiles)));
+      // Halved, so that a town comes before the county named after it.
+      const population = Math.round((populations.get(`${state} ${countyCode}`) ?? 0) / 2);
+      return [`${name} ${word}`, state, lat, lng, population, radius];
+    });
+}
+
+function greatCitiesAbroad(): string[] {
+  const ourNotableNames = new Set(
+    towns.filter((town) => town.population > 100_000).map(({ name }) => nameKey(name)),
+  );
+  const keys = foreignCities
+    .filter(({ population }) => population > 500_000)
+    .map(({ name }) => nameKey(name));
+  return [...new Set(keys)].filter((key) => !ourNotableNames.has(key)).sort();
+}
+
+/** Towns with no larger one close by, which leaves names in the countryside and no crowd in a metro. */
+function mapLabels(): [name: string, lat: number, lng: number, population: number][] {
+  const labelled: Town[] = [];
+  for (const town of towns.filter(({ population }) => population >= 800)) {
+    const roomMiles = town.population > 50_000 ? 3 : 8;
+    const isClose = (other: Town): boolean =>
+      Math.abs(other.lat - town.lat) < 0.2 && milesBetween(other, town) < roomMiles;
+    if (!labelled.some(isClose)) labelled.push(town);
+  }
+  return labelled.map(({ name, lat, lng, population }) => [
+    name,
+    +lat.toFixed(2),
+    +lng.toFixed(2),
+    population,
+  ]);
+}
+
+function writeJson(file: string, value: unknown): void {
+  writeFileSync(new URL(file, import.meta.url), `${JSON.stringify(value).replaceAll('],[', '],\n[')}\n`);
+}
+
+writeJson('../backend/services/places/data/places.json', {
+  towns: towns.map(({ name, state, lat, lng, population }) => [
+    name,
+    state,
+    roundDegrees(lat),
+    roundDegrees(lng),
+    population,
+  ]),
+  counties: buildCounties(),
+  zips: zips.map(({ zip, lat, lng, townIndex }) => [zip, lat, lng, townIndex]),
+  foreignCities: greatCitiesAbroad(),
+} satisfies PlaceFile);
+writeJson('../assets/map/towns.json', mapLabels());
