@@ -1,9 +1,10 @@
 import path from 'node:path';
 import { formatCents, formatTaxId, isId } from '@goodround/contract';
 import { createLogger } from '../config/logger';
-import { forbidden, notFound, Refusal } from '../config/refusal';
-import { isProduction, readSettings } from '../config/settings';
+import { notFound, Refusal } from '../config/refusal';
+import { readSettings } from '../config/settings';
 import { listOrgs, restoreProfile, suspendProfile, verifyOrg } from '../controllers/profiles/operator';
+import { seedProfiles } from '../controllers/seed';
 import { openDatabase } from '../models/openDatabase';
 import type { Context } from '../services/context';
 import { assemble } from './assemble';
@@ -34,6 +35,14 @@ async function printOrgs(context: Context): Promise<void> {
   }
 }
 
+async function seed(context: Context, file: string): Promise<void> {
+  // npm runs scripts from the project's root, but a path is meant from where it was typed.
+  const count = await seedProfiles(context, path.resolve(process.env.INIT_CWD ?? '', file), (soFar) => {
+    if (soFar % 10_000 === 0 || soFar < 10_000) print(`Read ${soFar} profiles…`);
+  });
+  print(`Published ${count} profiles`);
+}
+
 function profileCommand(does: string, done: string, change: typeof verifyOrg): Command {
   return {
     argument: 'ID',
@@ -47,6 +56,7 @@ function profileCommand(does: string, done: string, change: typeof verifyOrg): C
 }
 
 const COMMANDS = new Map<string, Command>([
+  ['seed', { argument: 'FILE', does: 'Publish the profiles in a JSON Lines file', run: seed }],
   ['orgs', { does: 'List the nonprofits', run: printOrgs }],
   ['verify', profileCommand('Let a nonprofit take live gifts', 'Verified', verifyOrg)],
   ['suspend', profileCommand('Hide a nonprofit or sponsor', 'Suspended', suspendProfile)],
