@@ -12,9 +12,11 @@ export interface DonationInput {
   campaignId: string;
   amountCents: number;
   method: PaymentMethod;
+  /** Where PayPal's pages lead back to: the web build, by default, or the installed app. */
+  returnTo?: 'web' | 'app';
 }
 
-export interface Donation extends DonationInput {
+export interface Donation extends Omit<DonationInput, 'returnTo'> {
   id: string;
   userId: string | null;
   state: DonationState;
@@ -25,8 +27,10 @@ export interface Donation extends DonationInput {
   providerRef: string | null;
   succeededAt: string | null;
   refundedCents: number;
-  /** What to tell the donor of a failed gift, including when it may still go through. */
+  /** What to tell the donor of a failed gift. */
   failureReason: string | null;
+  /** True of a failed gift that PayPal may yet complete. */
+  mayStillSucceed: boolean;
   /** These four are copied at the time of the gift. */
   campaignTitle: string;
   orgName: string;
@@ -41,4 +45,5 @@ export const newDonationSchema = Joi.object<DonationInput>({
   campaignId: idField('Campaign').required(),
   amountCents: centsField('Amount', GIFT_RANGE).required(),
   method: Joi.string().valid('wallet', 'paypal').required().label('Payment method'),
+  returnTo: Joi.string().valid('web', 'app').label('Return to'),
 });

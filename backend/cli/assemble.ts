@@ -57,7 +57,7 @@ export async function assemble(
     standIns,
     beginStopping: () => stopping.abort(),
     async close() {
-      await standIns?.paypal?.close();
+      standIns?.paypal?.close();
       context.mailer.close();
       await db.destroy();
       if (keepsNothing) rmSync(context.uploadsDir, { recursive: true, force: true });

@@ -97,6 +97,7 @@ async function publishBatch(trx: Trx, lines: SeedLine[]): Promise<void> {
         orgId: org.id,
         orgName: org.name,
         orgTaxId: org.taxId!,
+        timeZone: ended.timeZone,
       }),
     );
     await insertPastGifts(trx, gifts, subDays(now, 2));

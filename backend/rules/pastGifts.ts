@@ -12,6 +12,7 @@ export interface PastGift {
   campaignTitle: string;
   orgName: string;
   orgTaxId: string;
+  timeZone: string;
 }
 
 /** A total, as gifts no larger than a donor can make. */
