@@ -1,0 +1,3 @@
+export function CouponsTab(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DonationsTab(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PledgesTab(): null {
+  return null;
+}

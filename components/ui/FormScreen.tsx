@@ -1,0 +1,68 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import type { Form } from '@/hooks/useCheckedForm';
+import { useOffline } from '@/stores/offline';
+import { Button } from './Button';
+import { ConfirmSheet } from './ConfirmSheet';
+import { Notice } from './Notice';
+import { Screen } from './Screen';
+
+interface FormScreenProps<Values> {
+  form: Form<Values>;
+  children: ReactNode;
+  /** Gives the form its submit button, which is disabled while offline. */
+  submitLabel?: string;
+  /** Further buttons, or the only ones. */
+  footer?: ReactNode;
+}
+
+/** Asks before the screen closes on something typed and not saved. */
+export function LeaveGuard({ dirty }: { dirty: boolean }): ReactElement {
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(dirty, ({ data }) => setLeaving(data.action));
+  return (
+    <ConfirmSheet
+      visible={Boolean(leaving)}
+      title="Discard your changes?"
+      message="What you entered here has not been saved."
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      danger
+      onConfirm={() => {
+        setLeaving(undefined);
+        if (leaving) navigation.dispatch(leaving);
+      }}
+      onClose={() => setLeaving(undefined)}
+    />
+  );
+}
+
+export function FormScreen<Values>({
+  form,
+  children,
+  submitLabel,
+  footer,
+}: FormScreenProps<Values>): ReactElement {
+  const offline = useOffline();
+  // The faulty field may be scrolled out of sight.
+  const problem = form.error ?? (form.hasFieldErrors ? 'Check the fields marked in red.' : undefined);
+  return (
+    <>
+      <Screen
+        footer={
+          <>
+            <Notice tone="danger" message={problem} />
+            {submitLabel ? (
+              <Button label={submitLabel} onPress={form.submit} busy={form.busy} disabled={offline} />
+            ) : null}
+            {footer}
+          </>
+        }
+      >
+        {children}
+      </Screen>
+      <LeaveGuard dirty={form.dirty} />
+    </>
+  );
+}

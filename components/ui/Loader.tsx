@@ -1,0 +1,75 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { isRefusal, messageOf } from '@/api/apiError';
+import { useOffline } from '@/stores/offline';
+import { colors } from '@/utils/theme';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Notice } from './Notice';
+
+/** What `useResource` and `usePagedList` both give. */
+export interface Loadable<T> {
+  data: T | undefined;
+  error: Error | null;
+  isFetching: boolean;
+  refetch: () => unknown;
+}
+
+export function Spinner(): ReactElement {
+  return (
+    <View className="grow items-center justify-center p-6">
+      <ActivityIndicator aria-label="Loading" size="large" color={colors.accent.DEFAULT} />
+    </View>
+  );
+}
+
+function Unloaded({ query }: { query: Loadable<unknown> }): ReactElement {
+  const offline = useOffline();
+  if (offline) {
+    return (
+      <EmptyState
+        icon="cloud-offline-outline"
+        title="Not saved on this device"
+        message="This will load once the connection is back."
+      />
+    );
+  }
+  if (!query.error || query.isFetching) return <Spinner />;
+  return (
+    <EmptyState icon="alert-circle-outline" title="Could not load this" message={messageOf(query.error)}>
+      <Button label="Try again" variant="secondary" onPress={query.refetch} />
+    </EmptyState>
+  );
+}
+
+// A 401 leads to sign-in and back, so what is on screen is kept for it.
+function isWithdrawn(error: Error | null): boolean {
+  return isRefusal(error) && error.status !== 401;
+}
+
+interface LoaderProps<T> {
+  query: Loadable<T>;
+  children: (data: T) => ReactNode;
+}
+
+/** A spinner, then the data, or why there is none and a retry. Data that could not be refreshed says so. */
+export function Loader<T>({ query, children }: LoaderProps<T>): ReactElement {
+  const offline = useOffline();
+  if (query.data === undefined || isWithdrawn(query.error)) return <Unloaded query={query} />;
+  return (
+    <>
+      {query.error && !offline && (
+        <Notice tone="caution" message={`This may be out of date. ${messageOf(query.error)}`} className="m-3">
+          <Button
+            compact
+            label="Try again"
+            variant="outline"
+            busy={query.isFetching}
+            onPress={query.refetch}
+          />
+        </Notice>
+      )}
+      {children(query.data)}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useBottomInset } from './useBottomInset';
+
+export interface ScreenLayoutProps {
+  children: ReactNode;
+  /** Stays in view below the scrolling content: the screen's main button. */
+  footer?: ReactNode;
+  /** Grey, for menus. Forms and details are white. */
+  canvas?: boolean;
+  /** Leaves out the padding and gaps, for rows and pictures that run from edge to edge. */
+  flush?: boolean;
+}
+
+export function Screen({ children, footer, canvas, flush }: ScreenLayoutProps): ReactElement {
+  const bottom = useBottomInset();
+  return (
+    <View className={`flex-1 ${canvas ? 'bg-canvas' : 'bg-surface'}`}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottom }}
+      >
+        <View className={`grow ${flush ? 'pb-4' : 'gap-5 p-4'}`}>{children}</View>
+      </ScrollView>
+      {footer ? (
+        <View
+          className="gap-2 border-t border-line bg-surface px-4 pt-3"
+          style={{ paddingBottom: Math.max(bottom, 12) }}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </View>
+  );
+}

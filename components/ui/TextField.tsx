@@ -1,0 +1,48 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { Text, TextInput, View, type TextInputProps } from 'react-native';
+import { colors } from '@/utils/theme';
+import { Field, inputBoxClass, type FieldLabels } from './Field';
+
+export interface TextFieldProps extends FieldLabels, TextInputProps {
+  /** Such as `$`. */
+  prefix?: string;
+  /** Sits inside the box, after the text. */
+  right?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  className,
+  prefix,
+  right,
+  ...input
+}: TextFieldProps): ReactElement {
+  const [focused, setFocused] = useState(false);
+  return (
+    <Field label={label} hint={hint} error={error} className={className}>
+      <View className={inputBoxClass(error, focused)}>
+        {prefix ? <Text className="-mr-3 pl-4 text-base text-muted">{prefix}</Text> : null}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colors.hint}
+          textAlignVertical={input.multiline ? 'top' : 'center'}
+          {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
+          className={`min-w-0 flex-1 px-4 py-3 text-[16px] text-ink web:outline-none ${input.multiline ? 'min-h-28' : 'min-h-12'}`}
+        />
+        {right}
+      </View>
+    </Field>
+  );
+}

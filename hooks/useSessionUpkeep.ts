@@ -1,0 +1,49 @@
+import { StackActions } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { refreshUser } from '@/api/account';
+import { forgetQueries, refreshQueries } from '@/api/queryCache';
+import { usePendingSignIn } from '@/stores/pendingSignIn';
+import { useSession } from '@/stores/session';
+import { navigationRef, openRoutes } from '@/utils/navigationRef';
+import { isSigningIn, openSignIn } from './signInGate';
+
+/** Picks up a sign-in that a restart cut short, unless a link has asked for another screen. */
+function resumeSignIn(): void {
+  if (openRoutes().length > 1) return;
+  const { user } = useSession.getState();
+  if (user && !user.displayName) navigationRef.navigate('Welcome');
+  else if (!user && usePendingSignIn.getState().mail) navigationRef.navigate('SignIn');
+}
+
+/** Keeps the user, the cache and the screens in step with the session. */
+export function useSessionUpkeep(navigatorReady: boolean): void {
+  const token = useSession((session) => session.token);
+  const userId = useSession((session) => session.user?.id);
+  const expired = useSession((session) => session.expired);
+
+  useQuery({
+    queryKey: ['me'],
+    queryFn: ({ signal }) => refreshUser(signal),
+    enabled: Boolean(token) && !expired,
+    meta: { persist: false },
+  });
+
+  // As an effect this runs once the last person's screens are gone, so that none of them loads again.
+  const last = useRef({ token, userId });
+  useEffect(() => {
+    const before = last.current;
+    last.current = { token, userId };
+    if (before.token === token) return;
+    void (before.userId && before.userId !== userId ? forgetQueries() : refreshQueries());
+    if (!token && openRoutes().length > 1) navigationRef.dispatch(StackActions.popToTop());
+  }, [token, userId]);
+
+  useEffect(() => {
+    if (navigatorReady) resumeSignIn();
+  }, [navigatorReady]);
+
+  useEffect(() => {
+    if (navigatorReady && expired && !isSigningIn()) openSignIn();
+  }, [navigatorReady, expired]);
+}

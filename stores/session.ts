@@ -1,0 +1,39 @@
+import type { SignedIn, User } from '@goodround/contract';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { secureStorage } from '@/utils/secureStorage';
+
+interface SessionState {
+  token: string | null;
+  user: User | null;
+  /** The server has refused the token. The user is kept meanwhile, and with them any half-typed form. */
+  expired: boolean;
+}
+
+const GUEST: SessionState = { token: null, user: null, expired: false };
+
+export const useSession = create<SessionState>()(
+  persist(() => GUEST, {
+    name: 'session',
+    storage: createJSONStorage(() => secureStorage),
+    partialize: ({ token, user }) => ({ token, user }),
+  }),
+);
+
+export function beginSession({ sessionToken, user }: SignedIn): void {
+  useSession.setState({ token: sessionToken, user, expired: false });
+}
+
+export function endSession(): void {
+  useSession.setState(GUEST);
+}
+
+/** Ignores an answer that arrives after its user has gone. */
+export function updateUser(user: User): void {
+  if (useSession.getState().user?.id === user.id) useSession.setState({ user });
+}
+
+/** Null for a guest. */
+export function useUser(): User | null {
+  return useSession((session) => session.user);
+}

@@ -1,0 +1,2 @@
+/** Serves the API and is the host of shared links. */
+export const SERVER_URL = (process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000').replace(/\/+$/, '');
