@@ -14,9 +14,8 @@ const keysOf = (profileIds: string[]): RawBuilder<number[]> =>
 export async function relist(trx: Trx, profileIds: string[]): Promise<void> {
   await sql`delete from listings where profile_key = any(${keysOf(profileIds)})`.execute(trx);
   await sql`
-    insert into listings (profile_key, kind, key, circle, has_siblings, score, radius, listed_until, bounds, center)
-    select p.key, owner.kind, owner.key, area.circle, jsonb_array_length(owner.areas) > 1, p.score_cents,
-      area.radius, owner.listed_until, box_around(area.lat, area.lng, area.radius), unit_vector(area.lat, area.lng)
+    insert into listings (profile_key, kind, key, circle, score, lat, lng, radius, listed_until)
+    select p.key, owner.kind, owner.key, area.circle, p.score_cents, area.lat, area.lng, area.radius, owner.listed_until
     from profiles p,
       lateral (
         select case p.kind when 'org' then ${KIND_CODES.nonprofits}::int else ${KIND_CODES.sponsors}::int end,
