@@ -5,6 +5,7 @@ import { notFound, Refusal } from '../config/refusal';
 import { readSettings } from '../config/settings';
 import { listOrgs, restoreProfile, suspendProfile, verifyOrg } from '../controllers/profiles/operator';
 import { seedProfiles } from '../controllers/seed';
+import { syncTaxFilings } from '../controllers/taxSync';
 import { openDatabase } from '../models/openDatabase';
 import type { Context } from '../services/context';
 import { assemble } from './assemble';
@@ -57,6 +58,7 @@ function profileCommand(does: string, done: string, change: typeof verifyOrg): C
 
 const COMMANDS = new Map<string, Command>([
   ['seed', { argument: 'FILE', does: 'Publish the profiles in a JSON Lines file', run: seed }],
+  ['tax-sync', { does: "Fetch the IRS's filings now", run: (context) => syncTaxFilings(context, print) }],
   ['orgs', { does: 'List the nonprofits', run: printOrgs }],
   ['verify', profileCommand('Let a nonprofit take live gifts', 'Verified', verifyOrg)],
   ['suspend', profileCommand('Hide a nonprofit or sponsor', 'Suspended', suspendProfile)],

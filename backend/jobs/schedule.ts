@@ -4,12 +4,14 @@ import { sweepDonations } from '../controllers/donations/sweep';
 import { deleteOutdatedRows, dropOldGiftsFromScores } from '../controllers/housekeeping';
 import { deleteUnusedImages } from '../controllers/images';
 import { sendNotices } from '../controllers/sendNotices';
+import { syncTaxFilingsIfDue } from '../controllers/taxSync';
 import { tidyListings } from '../models/listings';
 import type { Context } from '../services/context';
 
 const EVERY_SECOND = '* * * * * *';
 const EVERY_5_SECONDS = '*/5 * * * * *';
 const EVERY_MINUTE = '* * * * *';
+const HOURLY = '41 * * * *';
 const DAILY = '17 8 * * *';
 
 // Every API process runs them all. Each job claims its work in the database, so none is done twice.
@@ -18,6 +20,7 @@ const JOBS: [name: string, when: string, run: (context: Context) => Promise<unkn
   ['sweep donations', EVERY_SECOND, sweepDonations],
   ['announce campaigns', EVERY_5_SECONDS, announceCampaigns],
   ['tidy listings', EVERY_MINUTE, ({ db }) => tidyListings(db)],
+  ['sync tax filings', HOURLY, syncTaxFilingsIfDue],
   ['drop old gifts from scores', DAILY, dropOldGiftsFromScores],
   ['delete outdated rows', DAILY, deleteOutdatedRows],
   ['delete unused images', DAILY, deleteUnusedImages],
