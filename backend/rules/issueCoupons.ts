@@ -9,6 +9,8 @@ import { randomCode } from './secrets';
 const CODE_ALPHABET = '34679ACDEFGHJKMNPQRTWXY';
 const CODE_LENGTH = 8;
 
+export const newCouponCode = (): string => randomCode(CODE_ALPHABET, CODE_LENGTH);
+
 type Source = { donationId: string } | { pledgeId: string };
 
 export type Earning = { userId: string | null } & (
@@ -18,7 +20,7 @@ export type Earning = { userId: string | null } & (
 async function insertCoupon(trx: Trx, coupon: Source & { offerId: string; userId: string }): Promise<string> {
   const inserted = await trx
     .insertInto('coupons')
-    .values({ ...coupon, id: newId(), code: randomCode(CODE_ALPHABET, CODE_LENGTH) })
+    .values({ ...coupon, id: newId(), code: newCouponCode() })
     .onConflict((clash) => clash.column('code').doNothing())
     .returning('code')
     .executeTakeFirst();
