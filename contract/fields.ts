@@ -1,4 +1,5 @@
-import { isValid, parseISO } from 'date-fns';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import Joi from 'joi';
 
 // PostgreSQL cannot store NUL or half a surrogate pair, and no other control code belongs in prose.
@@ -59,8 +60,9 @@ export function instantField(label: string): Joi.StringSchema {
 /** An instant that must come after its sibling field `startKey`. */
 export function endInstantField(label: string, startKey: string): Joi.StringSchema {
   return instantField(label).custom((end: string, helpers) => {
-    const start: unknown = helpers.state.ancestors[0][startKey];
-    return typeof start === 'string' && parseISO(end) <= parseISO(start)
+    const sibling: unknown = helpers.state.ancestors[0][startKey];
+    const start = typeof sibling === 'string' ? sibling : '';
+    return INSTANT.test(start) && parseISO(end) <= parseISO(start)
       ? helpers.message({ custom: '{#label} must be after the start' })
       : end;
   });

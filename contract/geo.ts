@@ -11,7 +11,7 @@ export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 
-export function centerOf(area: Area): Point {
+export function centerOf(area: Pick<Area, 'centerLat' | 'centerLng'>): Point {
   return { lat: area.centerLat, lng: area.centerLng };
 }
 
@@ -70,4 +70,15 @@ export type Vector = [x: number, y: number, z: number];
 export function toVector({ lat, lng }: Point): Vector {
   const [phi, lambda] = [toRadians(lat), toRadians(lng)];
   return [Math.cos(phi) * Math.cos(lambda), Math.cos(phi) * Math.sin(lambda), Math.sin(phi)];
+}
+
+/** The point that a vector of any length aims at. */
+export function toPoint([x, y, z]: Vector): Point {
+  const degrees = (radians: number): number => (radians * 180) / Math.PI;
+  return { lat: degrees(Math.atan2(z, Math.hypot(x, y))), lng: degrees(Math.atan2(y, x)) };
+}
+
+/** To about ten metres, which is all that a circle or a search needs. */
+export function roundPoint({ lat, lng }: Point): Point {
+  return { lat: Number(lat.toFixed(4)), lng: Number(lng.toFixed(4)) };
 }

@@ -1,18 +1,16 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import path from 'node:path';
 
-const ROOT = path.resolve(import.meta.dirname, '../../..');
-
+// Every suite runs from the project's root.
 const entry = (name) => ['--import', 'tsx', `backend/cli/${name}.ts`];
-const optionsFor = (settings) => ({ cwd: ROOT, env: { PATH: process.env.PATH, ...settings } });
+const optionsFor = (settings) => ({ env: { PATH: process.env.PATH, ...settings } });
 
 /** The server as its own process. `stop` gives its exit code, and `output` all that it has printed. */
 export async function spawnServer(settings, ...flags) {
   const child = spawn(process.execPath, [...entry('server'), ...flags], optionsFor(settings));
   const exited = once(child, 'close');
   let output = '';
-  const url = await new Promise((resolve, reject) => {
+  const url = await new Promise<string>((resolve, reject) => {
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', (chunk) => {
         output += chunk;
@@ -26,14 +24,14 @@ export async function spawnServer(settings, ...flags) {
     url,
     pid: child.pid,
     output: () => output,
-    async stop(signal = 'SIGTERM') {
+    async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);
       return (await exited)[0];
     },
   };
 }
 
-export function runAdmin(settings, ...args) {
+export function runAdmin(settings, ...args): Promise<{ code: unknown; stdout: string; stderr: string }> {
   return new Promise((resolve) => {
     execFile(process.execPath, [...entry('admin'), ...args], optionsFor(settings), (error, stdout, stderr) =>
       resolve({ code: error?.code ?? 0, stdout, stderr }),
