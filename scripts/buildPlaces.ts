@@ -1,8 +1,8 @@
 import { writeFileSync } from 'node:fs';
-import { MAX_RADIUS_MILES, milesBetween, MIN_RADIUS_MILES } from '@goodround/contract';
+import { MAX_RADIUS_MILES, milesBetween, MIN_RADIUS_MILES, roundPoint } from '@goodround/contract';
 import { keyOf, wordsOf } from '../backend/services/places/spelling';
 import type { PlaceFile } from '../backend/services/places/table';
-import { fitCircle, roundDegrees } from './places/fitCircle';
+import { fitCircle } from './places/fitCircle';
 import {
   countyOfZip,
   countyOutlines,
@@ -117,12 +117,12 @@ function writeJson(file: string, value: unknown): void {
 }
 
 writeJson('../backend/services/places/data/places.json', {
-  towns: towns.map(({ name, state, lat, lng, population }) => [
-    name,
-    state,
-    roundDegrees(lat),
-    roundDegrees(lng),
-    population,
+  towns: towns.map((town) => [
+    town.name,
+    town.state,
+    roundPoint(town).lat,
+    roundPoint(town).lng,
+    town.population,
   ]),
   counties: buildCounties(),
   zips: zips.map(({ zip, lat, lng, townIndex }) => [zip, lat, lng, townIndex]),

@@ -1,9 +1,6 @@
-import { milesBetween, toVector, type Point, type Vector } from '@goodround/contract';
+import { milesBetween, roundPoint, toPoint, toVector, type Point, type Vector } from '@goodround/contract';
 
 const STEPS = 1500;
-
-const toDegrees = (radians: number): number => (radians * 180) / Math.PI;
-export const roundDegrees = (degrees: number): number => Math.round(degrees * 1e4) / 1e4;
 
 /**
  * Close to the smallest circle that holds an outline: the centre takes ever shorter steps towards the farthest
@@ -17,9 +14,6 @@ export function fitCircle(outline: Point[]): Point & { radiusMiles: number } {
     const far = vectors.reduce((a, b) => (gap(a) >= gap(b) ? a : b));
     [x, y, z] = [x + (far[0] - x) / step, y + (far[1] - y) / step, z + (far[2] - z) / step];
   }
-  const center = {
-    lat: roundDegrees(toDegrees(Math.atan2(z, Math.hypot(x, y)))),
-    lng: roundDegrees(toDegrees(Math.atan2(y, x))),
-  };
+  const center = roundPoint(toPoint([x, y, z]));
   return { ...center, radiusMiles: Math.max(...outline.map((point) => milesBetween(center, point))) };
 }
