@@ -12,5 +12,8 @@ config.resolver.blockList = [
   ['backend', '.data', 'dist'].map(folderPattern),
 ].flat();
 
+// The web build's QR scanner is WebAssembly, which we serve ourselves.
+config.resolver.assetExts.push('wasm');
+
 // Phones default to 14, which would draw everything smaller than the web does.
 module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

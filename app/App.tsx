@@ -1,6 +1,6 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { RootNavigator } from './navigation/RootNavigator';
 
 export function App(): ReactElement {
+  const [hasCrashed, setHasCrashed] = useState(false);
   useEffect(() => watchConnection(), []);
   return (
     <GestureHandlerRootView>
@@ -21,8 +22,8 @@ export function App(): ReactElement {
           <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
             <View className="w-full max-w-2xl flex-1 self-center">
               <OfflineBanner>
-                <ErrorBoundary>
-                  <RootNavigator />
+                <ErrorBoundary onReset={() => setHasCrashed(true)}>
+                  <RootNavigator startsAtHome={hasCrashed} />
                 </ErrorBoundary>
               </OfflineBanner>
             </View>

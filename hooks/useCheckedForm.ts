@@ -16,14 +16,14 @@ export interface Form<Values> {
   errorOf: (name: FieldName<Values>) => string | undefined;
   /** A failure that belongs to no field. */
   error: string | undefined;
-  hasFieldErrors: boolean;
+  firstFieldError: string | undefined;
   /** Whether leaving would lose something typed. */
   dirty: boolean;
   busy: boolean;
   submit: () => void;
 }
 
-interface FormOptions<Values, Input, Result> {
+export interface FormOptions<Values, Input, Result> {
   defaults: Values;
   schema: Joi.Schema<Input>;
   /** Reshapes the values for the schema, where the two differ. */
@@ -87,7 +87,7 @@ export function useCheckedForm<Values, Input, Result>(
       failed && refused.length === 0
         ? messageOf(failed.cause)
         : faults.find((fault) => !hasField(fault))?.[1],
-    hasFieldErrors: faults.some(hasField),
+    firstFieldError: faults.find(hasField)?.[1],
     dirty: !evaluate(values, saved?.values ?? defaults),
     busy,
     submit() {

@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 import { refreshUser } from '@/api/account';
 import { forgetQueries, refreshQueries } from '@/api/queryCache';
 import { usePendingSignIn } from '@/stores/pendingSignIn';
+import { forgetPlaces } from '@/stores/places';
 import { useSession } from '@/stores/session';
 import { navigationRef, openRoutes } from '@/utils/navigationRef';
 import { isSigningIn, openSignIn } from './signInGate';
@@ -35,7 +36,9 @@ export function useSessionUpkeep(navigatorReady: boolean): void {
     const before = last.current;
     last.current = { token, userId };
     if (before.token === token) return;
-    void (before.userId && before.userId !== userId ? forgetQueries() : refreshQueries());
+    const someoneLeft = Boolean(before.userId) && before.userId !== userId;
+    if (someoneLeft) forgetPlaces();
+    void (someoneLeft ? forgetQueries() : refreshQueries());
     if (!token && openRoutes().length > 1) navigationRef.dispatch(StackActions.popToTop());
   }, [token, userId]);
 

@@ -7,7 +7,19 @@ function withoutMessage(error: Error): Error {
   return Object.assign(new Error(error.name), { stack: frames });
 }
 
-/** Does nothing in a build made without Firebase's files. */
+const hasFirebase = (): boolean => getApps().length > 0;
+
+/** This and `reportCrash` do nothing in a build made without Firebase's files. */
+export function startCrashReports(): void {
+  if (!hasFirebase()) return;
+  // Crashlytics takes over uncaught errors as it starts, so ours goes in front of its handler.
+  getCrashlytics();
+  const report = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error: unknown, isFatal) =>
+    report(withoutMessage(error instanceof Error ? error : new Error()), isFatal),
+  );
+}
+
 export function reportCrash(error: Error): void {
-  if (getApps().length > 0) recordError(getCrashlytics(), withoutMessage(error));
+  if (hasFirebase()) recordError(getCrashlytics(), withoutMessage(error));
 }

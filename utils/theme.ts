@@ -22,7 +22,7 @@ export type Tone = 'neutral' | 'info' | 'good' | 'caution' | 'danger';
 
 export const TONES: Record<Tone, { color: string; tint: string }> = {
   neutral: { color: colors.muted, tint: colors.line },
-  info: { color: colors.accent.deep, tint: colors.accent.tint },
+  info: { color: colors.accent.deep, tint: colors.accent.soft },
   good: { color: colors.good.DEFAULT, tint: colors.good.tint },
   caution: { color: colors.caution.DEFAULT, tint: colors.caution.tint },
   danger: { color: colors.danger.DEFAULT, tint: colors.danger.tint },

@@ -1,4 +1,5 @@
 import { LINK_PATHS } from '@goodround/contract';
+import { forSignedIn } from '@/app/navigation/forSignedIn';
 import type { StackScreen } from '@/types/navigation';
 import { SettingsScreen } from './SettingsScreen';
 import { SignInLinkScreen } from './SignInLinkScreen';
@@ -8,6 +9,8 @@ import { WelcomeScreen } from './WelcomeScreen';
 export const accountScreens: StackScreen[] = [
   { name: 'SignIn', component: SignInScreen, title: 'Sign in', path: 'sign-in' },
   { name: 'SignInLink', component: SignInLinkScreen, title: 'Sign in', path: LINK_PATHS.signInLink },
-  { name: 'Welcome', component: WelcomeScreen, title: 'Welcome', path: 'welcome', needsSignIn: true },
-  { name: 'Settings', component: SettingsScreen, title: 'Settings', path: 'settings', needsSignIn: true },
+  ...forSignedIn([
+    { name: 'Welcome', component: WelcomeScreen, title: 'Welcome', path: 'welcome' },
+    { name: 'Settings', component: SettingsScreen, title: 'Settings', path: 'settings' },
+  ]),
 ];

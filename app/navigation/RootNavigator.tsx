@@ -4,6 +4,7 @@ import { createNativeStackNavigator, type NativeStackHeaderProps } from '@react-
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { SignedInOnly } from '@/components/account/SignedInOnly';
 import { Header } from '@/components/ui/Header';
+import { usePush } from '@/hooks/usePush';
 import { useSessionUpkeep } from '@/hooks/useSessionUpkeep';
 import type { StackParams } from '@/types/navigation';
 import { navigationRef } from '@/utils/navigationRef';
@@ -40,14 +41,17 @@ function signedInOnly({ children }: { children: ReactElement }): ReactElement {
   return <SignedInOnly>{children}</SignedInOnly>;
 }
 
-export function RootNavigator(): ReactElement {
+/** `startsAtHome` passes over the link that opened the app, whose screen may be the one that crashed. */
+export function RootNavigator({ startsAtHome }: { startsAtHome: boolean }): ReactElement {
   const [ready, setReady] = useState(false);
   useSessionUpkeep(ready);
+  usePush();
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
       linking={linking}
+      initialState={startsAtHome ? { routes: [{ name: 'Tabs' }] } : undefined}
       documentTitle={{
         formatter: (options) => (options?.title ? `${options.title} · ${APP_NAME}` : APP_NAME),
       }}

@@ -1,3 +1,43 @@
-export function CouponsTab(): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { listCoupons } from '@/api/coupons';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListRow } from '@/components/ui/ListRow';
+import { PagedList } from '@/components/ui/PagedList';
+import { StatePill } from '@/components/ui/StatePill';
+import { usePagedList } from '@/hooks/usePagedList';
+import { describeDeal, describeTerms } from './OfferCard';
+
+export function CouponsTab(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <PagedList
+      list={usePagedList(['me', 'coupons'], listCoupons)}
+      renderItem={({ id, state, offer }) => (
+        <ListRow
+          title={describeDeal(offer)}
+          subtitle={`${offer.text}\n${describeTerms(offer)}`}
+          pills={<StatePill state={state} />}
+        >
+          {state === 'issued' && (
+            <Button
+              compact
+              variant="secondary"
+              icon="qr-code-outline"
+              label="Show coupon"
+              onPress={() => navigation.navigate('Coupon', { id })}
+            />
+          )}
+        </ListRow>
+      )}
+      empty={
+        <EmptyState
+          icon="pricetag-outline"
+          title="No coupons yet"
+          message="Local sponsors reward gifts and completed shifts on the campaigns that they back."
+        />
+      }
+    />
+  );
 }

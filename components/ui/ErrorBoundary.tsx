@@ -7,7 +7,7 @@ import { Screen } from './Screen';
 interface ErrorBoundaryProps {
   children: ReactNode;
   /** Runs before the children are drawn again. */
-  onReset?: () => void;
+  onReset: () => void;
 }
 
 export class ErrorBoundary extends Component<ErrorBoundaryProps, { crashed: boolean }> {
@@ -22,7 +22,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { crashed: bool
   }
 
   reset = (): void => {
-    this.props.onReset?.();
+    this.props.onReset();
     this.setState({ crashed: false });
   };
 

@@ -46,7 +46,7 @@ export function FormScreen<Values>({
 }: FormScreenProps<Values>): ReactElement {
   const offline = useOffline();
   // The faulty field may be scrolled out of sight.
-  const problem = form.error ?? (form.hasFieldErrors ? 'Check the fields marked in red.' : undefined);
+  const problem = form.error ?? (form.firstFieldError && `Check the fields above. ${form.firstFieldError}.`);
   return (
     <>
       <Screen

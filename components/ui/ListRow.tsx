@@ -4,13 +4,15 @@ import { Pressable, Text, View } from 'react-native';
 interface ListRowProps {
   title: string;
   subtitle?: string;
-  /** Further lines or pills under the subtitle. */
+  /** Further lines under the subtitle. */
   detail?: ReactNode;
   /** An `Avatar`. */
   leading?: ReactNode;
-  /** A small figure on the right, above `trailing`. */
+  /** A small figure to the right of the title. */
   figure?: string;
-  trailing?: ReactNode;
+  /** The last line: pills on the left, and a grey note on the right. */
+  pills?: ReactNode;
+  aside?: string;
   onPress?: () => void;
   /** The row's own buttons, below it and outside the part that is pressed. */
   children?: ReactNode;
@@ -22,7 +24,8 @@ export function ListRow({
   detail,
   leading,
   figure,
-  trailing,
+  pills,
+  aside,
   onPress,
   children,
 }: ListRowProps): ReactElement {
@@ -31,18 +34,21 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1 gap-0.5">
-        <Text numberOfLines={2} className="text-base font-semibold leading-5 text-ink">
-          {title}
-        </Text>
+        <View className="flex-row items-start gap-2">
+          <Text numberOfLines={3} className="flex-1 text-base font-semibold leading-5 text-ink">
+            {title}
+          </Text>
+          {figure ? <Text className="text-sm font-semibold text-ink">{figure}</Text> : null}
+        </View>
         {subtitle ? <Text className="text-sm text-muted">{subtitle}</Text> : null}
         {detail}
+        {pills || aside ? (
+          <View className="mt-1 flex-row flex-wrap items-center gap-1.5">
+            {pills}
+            <Text className="grow text-right text-sm text-muted">{aside}</Text>
+          </View>
+        ) : null}
       </View>
-      {figure || trailing ? (
-        <View className="max-w-[40%] items-end gap-1">
-          {figure ? <Text className="text-right text-sm font-semibold text-ink">{figure}</Text> : null}
-          {trailing}
-        </View>
-      ) : null}
     </>
   );
   return (

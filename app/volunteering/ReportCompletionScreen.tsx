@@ -1,0 +1,39 @@
+import { completionReportSchema } from '@goodround/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { getPledge, movePledge } from '@/api/pledges';
+import { FormText } from '@/components/ui/FormFields';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { Loader } from '@/components/ui/Loader';
+import { Notice } from '@/components/ui/Notice';
+import { Aside, Title } from '@/components/ui/Prose';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useResource } from '@/hooks/useResource';
+import type { ScreenProps } from '@/types/navigation';
+import { describeShift } from '@/utils/labels';
+
+export function ReportCompletionScreen({ navigation, route }: ScreenProps<'ReportCompletion'>): ReactElement {
+  const { id } = route.params;
+  const query = useResource(['me', 'pledge', id], () => getPledge(id));
+  const form = useCheckedForm({
+    defaults: { hours: '', note: '' },
+    schema: completionReportSchema,
+    save: (report) => movePledge(id, 'report', report),
+    onDone: () => navigation.goBack(),
+  });
+  return (
+    <Loader query={query}>
+      {({ role, campaign, decisionReason }) => (
+        <FormScreen form={form} submitLabel="Submit report">
+          <View className="gap-1">
+            <Title>{role.title}</Title>
+            <Aside>{`${campaign.title}\n${describeShift(role, campaign.timeZone)}`}</Aside>
+          </View>
+          <Notice tone="caution" message={decisionReason && `The organizer wrote: ${decisionReason}`} />
+          <FormText form={form} name="hours" label="Hours" inputMode="decimal" hint="From 0.5 to 24." />
+          <FormText form={form} name="note" label="Note (optional)" multiline />
+        </FormScreen>
+      )}
+    </Loader>
+  );
+}

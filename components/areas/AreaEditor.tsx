@@ -1,0 +1,123 @@
+import { centerOf, MAX_AREAS, milesBetween, type Place, type Point } from '@goodround/contract';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Text, View } from 'react-native';
+import { namePoint } from '@/api/discovery';
+import { AreaMap } from '@/components/map/AreaMap';
+import { PlaceField } from '@/components/places/PlaceField';
+import { FieldError } from '@/components/ui/Field';
+import { Notice } from '@/components/ui/Notice';
+import { useCoverage } from '@/hooks/useCoverage';
+import { areaOfPlace, drawableArea, type AreaDraft } from '@/utils/areaDrafts';
+import { circleAt, frameAround } from '@/utils/mapFrame';
+import { AreaCard } from './AreaCard';
+import { ReachCheck } from './ReachCheck';
+
+interface AreaEditorProps {
+  areas: AreaDraft[];
+  onChange: (areas: AreaDraft[]) => void;
+  /** With one circle, as on a campaign, a new place replaces it. */
+  single?: boolean;
+  error?: string;
+}
+
+export function AreaEditor({ areas, onChange, single, error }: AreaEditorProps): ReactElement {
+  const [openIndex, setOpenIndex] = useState(0);
+  const [slidingMiles, setSlidingMiles] = useState<number>();
+  const [checkedPlace, setCheckedPlace] = useState<Place>();
+  const latestAreas = useRef(areas);
+  useEffect(() => void (latestAreas.current = areas));
+
+  const drawable = areas.flatMap((draft, index) => {
+    const area = drawableArea(draft);
+    return area ? [{ area, index }] : [];
+  });
+  const live = drawable.map(({ area, index }) =>
+    index === openIndex && slidingMiles ? { ...area, radiusMiles: slidingMiles } : area,
+  );
+  const { coverage, isCurrent } = useCoverage(live);
+  const warningOf = (index: number): string | undefined =>
+    coverage?.warnings.find(({ areaIndex }) => drawable[areaIndex]?.index === index)?.message;
+
+  function change(index: number, changes: Partial<AreaDraft>): void {
+    setSlidingMiles(undefined);
+    onChange(areas.map((area, at) => (at === index ? { ...area, ...changes } : area)));
+  }
+
+  function add(place: Place): void {
+    const kept = single ? [] : areas;
+    onChange([...kept, areaOfPlace(place)]);
+    setOpenIndex(kept.length);
+  }
+
+  function remove(index: number): void {
+    onChange(areas.filter((_, at) => at !== index));
+    setOpenIndex(Math.max(0, index <= openIndex ? openIndex - 1 : openIndex));
+  }
+
+  // The old name would no longer be true of it. The new one applies only if the circle is still there, unrenamed.
+  async function moveTo(point: Point): Promise<void> {
+    const oldLabel = areas[openIndex]?.label;
+    change(openIndex, { centerLat: point.lat, centerLng: point.lng });
+    const label = await namePoint(point);
+    const isMoved = (area: AreaDraft): boolean =>
+      area.label === oldLabel && milesBetween(point, centerOf(area)) === 0;
+    onChange(latestAreas.current.map((area) => (isMoved(area) ? { ...area, label } : area)));
+  }
+
+  // The frame leaves out a slide under way, so that the map holds still while the circle grows.
+  const framed = [...drawable.map(({ area }) => area), ...(checkedPlace ? [circleAt(checkedPlace, 1)] : [])];
+  const frame = frameAround(framed.length > 0 ? framed : areas.map((area) => circleAt(centerOf(area), 10)));
+  return (
+    <View className="gap-3">
+      {single || areas.length < MAX_AREAS ? (
+        <PlaceField
+          label={
+            single
+              ? 'Move it to another place'
+              : areas.length > 0
+                ? 'Add another place'
+                : 'Add a place you serve'
+          }
+          onPick={add}
+        />
+      ) : (
+        <Notice
+          message={`That is the most areas a profile can have: ${MAX_AREAS}. Remove one to add another.`}
+        />
+      )}
+      {areas.length === 0 ? (
+        <FieldError error={error} />
+      ) : (
+        <>
+          <View className="h-64 overflow-hidden rounded-xl border border-line">
+            <AreaMap
+              label="Map of your areas"
+              frame={{ ...frame, radiusMiles: frame.radiusMiles * 1.25 }}
+              circles={live.map((area, at) => ({ ...area, faint: drawable[at]?.index !== openIndex }))}
+              point={checkedPlace}
+              onPress={moveTo}
+            />
+          </View>
+          <Text className="text-sm text-muted">
+            Tap the map to move the circle. Its center is public, so keep it off a private address.
+          </Text>
+          {areas.map((area, index) => (
+            <AreaCard
+              key={index}
+              area={area}
+              isOpen={index === openIndex}
+              slidingMiles={index === openIndex ? slidingMiles : undefined}
+              warning={isCurrent ? warningOf(index) : undefined}
+              onOpen={() => setOpenIndex(index)}
+              onSlide={setSlidingMiles}
+              onChange={(changes) => change(index, changes)}
+              onRemove={single ? undefined : () => remove(index)}
+            />
+          ))}
+          <Notice message={coverage?.summary} />
+          {live.length > 0 && <ReachCheck areas={live} place={checkedPlace} onPick={setCheckedPlace} />}
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import {
+  formatCentsShort,
+  formatDate,
+  raisesMoney,
+  type CampaignSummary,
+  type CampaignType,
+} from '@goodround/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Avatar } from '@/components/ui/Avatar';
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { StatePill } from '@/components/ui/StatePill';
+
+export const CAMPAIGN_ICONS: Record<CampaignType, IconName> = {
+  fundraising: 'heart',
+  coupon_night: 'pricetag',
+  volunteering: 'hand-left',
+};
+
+export function describeRaised({ raisedCents, goalCents }: CampaignSummary): string {
+  return `${formatCentsShort(raisedCents)} raised${goalCents ? ` of ${formatCentsShort(goalCents)}` : ''}`;
+}
+
+export function CampaignRow({ campaign }: { campaign: CampaignSummary }): ReactElement {
+  const navigation = useNavigation();
+  const { id, title, type, state, startAt, endAt, timeZone } = campaign;
+  const when =
+    state === 'scheduled' ? `From ${formatDate(startAt, timeZone)}` : `Until ${formatDate(endAt, timeZone)}`;
+  return (
+    <ListRow
+      title={title}
+      subtitle={raisesMoney(type) ? describeRaised(campaign) : 'Volunteering'}
+      aside={when}
+      leading={<Avatar name={title} icon={CAMPAIGN_ICONS[type]} shape="square" />}
+      pills={<StatePill state={state} />}
+      onPress={() => navigation.navigate('Campaign', { id })}
+    />
+  );
+}

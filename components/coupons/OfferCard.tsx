@@ -1,0 +1,47 @@
+import {
+  describeCap,
+  describeDiscount,
+  formatCentsShort,
+  formatDay,
+  GIFT_RANGE,
+  raisesMoney,
+  type CampaignType,
+  type CouponOffer,
+} from '@goodround/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { Text, View } from 'react-native';
+import { Aside, Paragraph } from '@/components/ui/Prose';
+
+export function describeEarning({ minDonationCents }: CouponOffer, type: CampaignType): string {
+  if (!raisesMoney(type)) return 'For completing a shift';
+  return minDonationCents > GIFT_RANGE.min
+    ? `For a gift of ${formatCentsShort(minDonationCents)} or more`
+    : 'For any gift';
+}
+
+export function describeDeal(offer: CouponOffer): string {
+  return `${describeDiscount(offer)} at ${offer.sponsorName}`;
+}
+
+export function describeTerms(offer: CouponOffer): string {
+  return `Good through ${formatDay(offer.expiresAt)}. ${describeCap(offer)}.`;
+}
+
+interface OfferCardProps {
+  offer: CouponOffer;
+  earnedBy: string;
+  children?: ReactNode;
+}
+
+export function OfferCard({ offer, earnedBy, children }: OfferCardProps): ReactElement {
+  return (
+    <View className="gap-2 rounded-xl border border-dashed border-accent bg-accent-tint p-4">
+      <View className="gap-0.5">
+        <Text className="text-lg font-bold text-accent-deep">{describeDeal(offer)}</Text>
+        <Paragraph>{offer.text}</Paragraph>
+        <Aside>{`${earnedBy}. ${describeTerms(offer)}`}</Aside>
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { useIsFocused } from '@react-navigation/native';
+import { CameraView, useCameraPermissions } from 'expo-camera';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { prepareScanner } from '@/utils/prepareScanner';
+
+const QR_ONLY = { barcodeTypes: ['qr' as const] };
+const TYPE_INSTEAD = 'The camera is not available, so type the code below.';
+
+export function Scanner({ onScan }: { onScan: (text: string) => void }): ReactElement | null {
+  const [permission, askPermission] = useCameraPermissions();
+  const [camera, setCamera] = useState<'preparing' | 'ready' | 'failed'>('preparing');
+  const [wasAsked, setWasAsked] = useState(false);
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    prepareScanner().then(
+      () => setCamera('ready'),
+      () => setCamera('failed'),
+    );
+  }, []);
+
+  const isDenied = permission?.granted === false && (wasAsked || permission.status === 'denied');
+  if (camera === 'failed' || isDenied) return <Notice tone="caution" message={TYPE_INSTEAD} />;
+  if (!permission?.granted) {
+    const ask = (): Promise<unknown> =>
+      askPermission().then(
+        () => setWasAsked(true),
+        () => setCamera('failed'),
+      );
+    return <Button variant="secondary" icon="camera-outline" label="Scan with the camera" onPress={ask} />;
+  }
+  return (
+    <View className="h-64 overflow-hidden rounded-xl bg-ink">
+      {camera === 'ready' && isFocused && (
+        <CameraView
+          testID="camera"
+          style={StyleSheet.absoluteFill}
+          barcodeScannerSettings={QR_ONLY}
+          onBarcodeScanned={({ data }) => onScan(data)}
+          onMountError={() => setCamera('failed')}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import { formatCentsShort, type Sponsorship } from '@goodround/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { ListRow } from '@/components/ui/ListRow';
+import { Aside } from '@/components/ui/Prose';
+import { StatePill } from '@/components/ui/StatePill';
+import { describeDeal, describeTerms } from './OfferCard';
+
+interface SponsorshipRowProps {
+  sponsorship: Sponsorship;
+  children?: ReactNode;
+}
+
+export function SponsorshipRow({
+  sponsorship: { offer, campaign, state, decisionReason },
+  children,
+}: SponsorshipRowProps): ReactElement {
+  const minimum = `Minimum gift ${formatCentsShort(offer.minDonationCents)}.`;
+  return (
+    <ListRow
+      title={describeDeal(offer)}
+      subtitle={`${offer.text}\nFor ${campaign.title}, by ${campaign.orgName}\n${minimum} ${describeTerms(offer)}`}
+      detail={<Aside>{decisionReason && `Reason: ${decisionReason}`}</Aside>}
+      figure={offer.issuedCount > 0 ? `${offer.issuedCount} issued` : undefined}
+      pills={<StatePill state={state} />}
+    >
+      {children}
+    </ListRow>
+  );
+}

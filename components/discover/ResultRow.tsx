@@ -1,0 +1,47 @@
+import { formatMiles, type DiscoverItem, type DiscoverKind } from '@goodround/contract';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { Avatar } from '@/components/ui/Avatar';
+import { ListRow } from '@/components/ui/ListRow';
+import { Pill } from '@/components/ui/Pill';
+import { describeReach, formatPoints } from '@/utils/labels';
+
+const SCREENS = { nonprofits: 'Org', sponsors: 'Sponsor', campaigns: 'Campaign' } as const;
+
+interface ResultRowProps {
+  kind: DiscoverKind;
+  item: DiscoverItem;
+  /** Replaces the words on why it is listed. */
+  reason?: string;
+  children?: ReactNode;
+}
+
+export const ResultRow = memo(function ResultRow({
+  kind,
+  item,
+  reason,
+  children,
+}: ResultRowProps): ReactElement {
+  const navigation = useNavigation();
+  const { id, name, impactScore, openToGive, openToVolunteer } = item;
+  return (
+    <ListRow
+      title={name}
+      subtitle={[item.orgName, reason ?? describeReach(item)].filter(Boolean).join('\n')}
+      leading={
+        <Avatar name={name} imageUrl={item.thumbnailUrl} shape={kind === 'nonprofits' ? 'round' : 'square'} />
+      }
+      figure={impactScore > 0 ? `${formatPoints(impactScore)} pts` : 'New'}
+      aside={formatMiles(item.distanceMiles)}
+      pills={
+        <>
+          {openToGive && <Pill tone="info" label="Give" />}
+          {openToVolunteer && <Pill tone="good" label="Volunteer" />}
+        </>
+      }
+      onPress={() => navigation.navigate(SCREENS[kind], { id })}
+    >
+      {children}
+    </ListRow>
+  );
+});

@@ -1,0 +1,77 @@
+import type { Favorite } from '@goodround/contract';
+import { useNavigation } from '@react-navigation/native';
+import { impactAsync } from 'expo-haptics';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { Text, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { removeFavorite } from '@/api/favorites';
+import { Avatar } from '@/components/ui/Avatar';
+import { FieldError } from '@/components/ui/Field';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { useAction } from '@/hooks/useAction';
+import { useOffline } from '@/stores/offline';
+import { colors } from '@/utils/theme';
+
+const SCREENS = { org: 'Org', sponsor: 'Sponsor', campaign: 'Campaign' } as const;
+
+function RemoveLabel(): ReactElement {
+  return (
+    <View aria-hidden className="w-28 items-center justify-center bg-danger">
+      <Text className="font-semibold text-surface">Remove</Text>
+    </View>
+  );
+}
+
+/** Removed by a swipe, or by its button for those who cannot swipe. */
+export function FavoriteRow({ favorite }: { favorite: Favorite }): ReactElement {
+  const { targetType, targetId, name, orgName, thumbnailUrl } = favorite;
+  const navigation = useNavigation();
+  const offline = useOffline();
+  const swipeable = useRef<SwipeableMethods>(null);
+  const isSwiping = useRef(false);
+  const removal = useAction(() => removeFavorite(favorite));
+  useEffect(() => {
+    if (removal.error) swipeable.current?.close();
+  }, [removal.error]);
+
+  function removeBySwipe(): void {
+    void impactAsync();
+    removal.run();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      testID={`favorite-${targetId}`}
+      enabled={!offline}
+      overshootRight={false}
+      renderRightActions={() => <RemoveLabel />}
+      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
+      onSwipeableClose={() => (isSwiping.current = false)}
+      onSwipeableOpen={removeBySwipe}
+    >
+      <View className="flex-row items-center bg-canvas pr-2">
+        <View className="flex-1">
+          <ListRow
+            title={name}
+            subtitle={orgName ?? undefined}
+            detail={<FieldError error={removal.error} />}
+            leading={
+              <Avatar name={name} imageUrl={thumbnailUrl} shape={targetType === 'org' ? 'round' : 'square'} />
+            }
+            // In a browser, the end of a swipe is also a click.
+            onPress={() => isSwiping.current || navigation.navigate(SCREENS[targetType], { id: targetId })}
+          />
+        </View>
+        <IconButton
+          icon="heart"
+          label={`Remove ${name}`}
+          color={colors.accent.DEFAULT}
+          disabled={offline || removal.busy}
+          onPress={removal.run}
+        />
+      </View>
+    </Swipeable>
+  );
+}

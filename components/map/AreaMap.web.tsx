@@ -1,0 +1,21 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Spinner } from '@/components/ui/Loader';
+import { Notice } from '@/components/ui/Notice';
+import type { AreaMapProps } from './mapProps';
+
+// The outlines are most of a megabyte, so they load only when a map is shown.
+const loadOutlineMap = (): Promise<typeof import('./outline/OutlineMap')> => import('./outline/OutlineMap');
+
+export function AreaMap(props: AreaMapProps): ReactElement {
+  const { data, isError } = useQuery({
+    queryKey: ['outline map'],
+    queryFn: loadOutlineMap,
+    staleTime: Infinity,
+    structuralSharing: false,
+    networkMode: 'always',
+    meta: { persist: false },
+  });
+  if (data) return <data.OutlineMap {...props} />;
+  return isError ? <Notice message="The map could not be loaded." className="m-3" /> : <Spinner />;
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+import type { MapMarker } from './mapProps';
+
+export function MarkerFace({ text, selected }: MapMarker): ReactElement {
+  return (
+    <View
+      className={`h-7 min-w-7 items-center justify-center rounded-full border-2 border-surface px-1.5 ${selected ? 'bg-ink' : 'bg-accent'}`}
+    >
+      <Text allowFontScaling={false} numberOfLines={1} className="text-xs font-bold text-surface">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function PointFace(): ReactElement {
+  return <View className="h-5 w-5 rounded-full border-[3px] border-surface bg-danger" />;
+}

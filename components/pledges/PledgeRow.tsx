@@ -1,0 +1,75 @@
+import { PLEDGE_MOVES, type Pledge, type PledgeState } from '@goodround/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { movePledge } from '@/api/pledges';
+import { Button } from '@/components/ui/Button';
+import { ConfirmButton } from '@/components/ui/ConfirmButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Aside } from '@/components/ui/Prose';
+import { StatePill } from '@/components/ui/StatePill';
+import { useHasPassed } from '@/hooks/useHasPassed';
+import { useOffline } from '@/stores/offline';
+import { countOf, describeShift, describeWhere } from '@/utils/labels';
+
+/** Where the pledge stands, in the volunteer's terms. */
+function describeStanding({ state, reportedHours, decisionReason }: Pledge): string {
+  const hours = countOf(reportedHours ?? 0, 'hour');
+  const standings: Partial<Record<PledgeState, string>> = {
+    pending: 'Waiting for the organizer to decide.',
+    reported: `You reported ${hours}. Waiting for the organizer to confirm.`,
+    completed: `${hours} confirmed. Thank you!`,
+    disputed: `You reported ${hours}.`,
+  };
+  return [standings[state], decisionReason && `Reason: ${decisionReason}`].filter(Boolean).join(' ');
+}
+
+export function PledgeRow({ pledge }: { pledge: Pledge }): ReactElement {
+  const navigation = useNavigation();
+  const offline = useOffline();
+  const { id, state, role, campaign } = pledge;
+  const hasStarted = useHasPassed(role.shiftStart);
+  const [canReport, canCancel] = [
+    PLEDGE_MOVES.report.from.includes(state),
+    PLEDGE_MOVES.cancel.from.includes(state),
+  ];
+  return (
+    <ListRow
+      title={`${role.title} · ${campaign.title}`}
+      subtitle={`${campaign.orgName}\n${describeShift(role, campaign.timeZone)}`}
+      detail={
+        <>
+          <Aside>{canCancel && describeWhere(role)}</Aside>
+          <Aside>
+            {canReport && !hasStarted ? 'You can report once the shift starts.' : describeStanding(pledge)}
+          </Aside>
+        </>
+      }
+      pills={<StatePill state={state} />}
+      onPress={() => navigation.navigate('Campaign', { id: campaign.id })}
+    >
+      {(canReport || canCancel) && (
+        <View className="flex-row flex-wrap gap-2">
+          {canReport && (
+            <Button
+              compact
+              label="Report completion"
+              disabled={offline || !hasStarted}
+              onPress={() => navigation.navigate('ReportCompletion', { id })}
+            />
+          )}
+          {canCancel && (
+            <ConfirmButton
+              compact
+              label="Cancel pledge"
+              question="Cancel this pledge?"
+              message="Your place on the shift goes to someone else."
+              confirmLabel="Yes, cancel it"
+              act={() => movePledge(id, 'cancel')}
+            />
+          )}
+        </View>
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,55 @@
+import type { Pledge, PledgeState } from '@goodround/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { Text } from 'react-native';
+import { listPledgeQueue } from '@/api/pledges';
+import { ListRow } from '@/components/ui/ListRow';
+import { PagedList } from '@/components/ui/PagedList';
+import { Paragraph } from '@/components/ui/Prose';
+import { usePagedList } from '@/hooks/usePagedList';
+import { countOf, describeShift } from '@/utils/labels';
+
+export function volunteerName({ volunteer }: Pledge): string {
+  return volunteer ? (volunteer.displayName ?? volunteer.email) : 'A former member';
+}
+
+function QueueRow({ pledge, children }: { pledge: Pledge; children: ReactNode }): ReactElement {
+  const { role, campaign, reportedHours } = pledge;
+  const note = reportedHours === null ? pledge.note : pledge.reportNote;
+  return (
+    <ListRow
+      title={volunteerName(pledge)}
+      subtitle={`${role.title} · ${campaign.title}\n${describeShift(role, campaign.timeZone)}`}
+      figure={
+        reportedHours === null ? `${role.filled} of ${role.slots} filled` : countOf(reportedHours, 'hour')
+      }
+      detail={
+        <>
+          <Text selectable className="text-sm text-muted">
+            {pledge.volunteer?.email}
+          </Text>
+          <Paragraph>{note && `“${note}”`}</Paragraph>
+        </>
+      }
+    >
+      {children}
+    </ListRow>
+  );
+}
+
+interface QueueListProps {
+  state: PledgeState;
+  empty: ReactElement;
+  decision?: (pledge: Pledge) => ReactNode;
+}
+
+/** The pledges to the organizer's campaigns that are in one state. */
+export function QueueList({ state, empty, decision }: QueueListProps): ReactElement {
+  const list = usePagedList(['me', 'org', 'pledges', state], (cursor) => listPledgeQueue(state, cursor));
+  return (
+    <PagedList
+      list={list}
+      empty={empty}
+      renderItem={(pledge) => <QueueRow pledge={pledge}>{decision?.(pledge)}</QueueRow>}
+    />
+  );
+}

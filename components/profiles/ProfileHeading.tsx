@@ -1,0 +1,33 @@
+import type { Org, ProfileKind, Sponsor } from '@goodround/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '@/components/ui/Avatar';
+import { Title } from '@/components/ui/Prose';
+import { StatePill } from '@/components/ui/StatePill';
+
+export function nameOf(profile: Org | Sponsor): string {
+  return 'name' in profile ? profile.name : profile.businessName;
+}
+
+export function ProfileHeading({
+  kind,
+  profile,
+}: {
+  kind: ProfileKind;
+  profile: Org | Sponsor;
+}): ReactElement {
+  return (
+    <View className="flex-row items-center gap-4">
+      <Avatar
+        name={nameOf(profile)}
+        imageUrl={profile.thumbnailUrl}
+        shape={kind === 'org' ? 'round' : 'square'}
+        size={64}
+      />
+      <View className="flex-1 gap-1">
+        <Title>{nameOf(profile)}</Title>
+        {profile.ownerUserId && <StatePill state={profile.status} />}
+      </View>
+    </View>
+  );
+}

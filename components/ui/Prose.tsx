@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Text } from 'react-native';
+
+export function Title({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Text role="heading" aria-level={2} className="max-w-full text-2xl font-bold text-ink">
+      {children}
+    </Text>
+  );
+}
+
+/** Nothing is drawn for empty text, here or in `Aside`. */
+export function Paragraph({ children }: { children: ReactNode }): ReactElement | null {
+  return children ? (
+    <Text selectable className="text-base leading-6 text-ink">
+      {children}
+    </Text>
+  ) : null;
+}
+
+export function Aside({ children }: { children: ReactNode }): ReactElement | null {
+  return children ? <Text className="text-sm text-muted">{children}</Text> : null;
+}

@@ -1,0 +1,69 @@
+import type { Point } from '@goodround/contract';
+import { useEffect, useRef, useState } from 'react';
+import { findPlace, namePoint } from '@/api/discovery';
+import { useOffline } from '@/stores/offline';
+import { rememberedPlaces, useRememberedPlaces, type NamedPoint } from '@/stores/places';
+import { useUser } from '@/stores/session';
+import { devicePosition } from '@/utils/devicePosition';
+
+async function positionAsPlace(ask: boolean): Promise<NamedPoint | null> {
+  const position = await devicePosition({ ask });
+  return position && { ...position, label: 'Your location' };
+}
+
+/** The device's position if permitted, else the home ZIP code, else the last place typed. */
+async function startingPlace(homeZip: string | null | undefined): Promise<NamedPoint | null> {
+  const { lastTyped, lastShown } = await rememberedPlaces();
+  const position = await positionAsPlace(false);
+  if (position) return position;
+  if (!homeZip) return lastTyped ?? null;
+  return findPlace(homeZip).then(
+    ({ match }) => match ?? lastTyped ?? null,
+    () => lastShown ?? null,
+  );
+}
+
+export interface DiscoverPlace {
+  /** Undefined while the starting place is being found, and null where there is none. */
+  place: NamedPoint | null | undefined;
+  chooseTyped: (place: NamedPoint) => void;
+  choosePoint: (point: Point) => void;
+  locate: () => void;
+  locationFailed: boolean;
+}
+
+export function useDiscoverPlace(): DiscoverPlace {
+  const homeZip = useUser()?.homeZip;
+  const offline = useOffline();
+  const lastShown = useRememberedPlaces((places) => places.lastShown);
+  const [start, setStart] = useState<NamedPoint | null>();
+  const [chosen, setChosen] = useState<NamedPoint>();
+  const [locationFailed, setLocationFailed] = useState(false);
+  const latestChoice = useRef(0);
+
+  useEffect(() => {
+    let isCurrent = true;
+    void startingPlace(homeZip).then((found) => isCurrent && setStart(found));
+    return () => void (isCurrent = false);
+  }, [homeZip]);
+
+  // A slow answer for an earlier choice never replaces a later one.
+  async function choose(finding: NamedPoint | Promise<NamedPoint | null>): Promise<void> {
+    const choice = ++latestChoice.current;
+    const found = finding instanceof Promise ? await finding : finding;
+    if (choice !== latestChoice.current) return;
+    setLocationFailed(!found);
+    if (found) setChosen(found);
+  }
+
+  return {
+    place: chosen ?? (offline && lastShown ? lastShown : start),
+    chooseTyped({ label, lat, lng }) {
+      useRememberedPlaces.setState({ lastTyped: { label, lat, lng } });
+      void choose({ label, lat, lng });
+    },
+    choosePoint: (point) => void choose(namePoint(point).then((label) => ({ ...point, label }))),
+    locate: () => void choose(positionAsPlace(true)),
+    locationFailed,
+  };
+}

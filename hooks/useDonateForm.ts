@@ -1,0 +1,37 @@
+import { check, GIFT_RANGE, typedDollarsField, type Donation, type PaymentMethod } from '@goodround/contract';
+import Joi from 'joi';
+import { createDonation } from '@/api/donations';
+import { RETURN_TO } from '@/utils/checkout';
+import { useCheckedForm, type Form } from './useCheckedForm';
+import { useIdempotencyKey } from './useIdempotencyKey';
+
+const schema = Joi.object<{ amount: number; method: PaymentMethod }>({
+  amount: typedDollarsField('Amount', GIFT_RANGE).required(),
+  method: Joi.string(),
+});
+
+export interface DonateValues {
+  amount: string;
+  method: PaymentMethod;
+}
+
+/** `cents` is the amount as understood, or undefined while it is not one that can be given. */
+export function useDonateForm(
+  campaignId: string,
+  onStarted: (donation: Donation) => void,
+): Form<DonateValues> & { cents?: number } {
+  const keys = useIdempotencyKey();
+  const form = useCheckedForm({
+    defaults: { amount: '25', method: 'paypal' } as DonateValues,
+    schema,
+    fieldOf: (path) => (path === 'amountCents' ? 'amount' : path),
+    async save({ amount, method }) {
+      const input = { campaignId, amountCents: amount, method, returnTo: RETURN_TO };
+      const donation = await createDonation(input, keys.keyFor(input));
+      keys.renew();
+      return donation;
+    },
+    onDone: onStarted,
+  });
+  return { ...form, cents: check(schema, form.values).value?.amount };
+}

@@ -1,0 +1,20 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { pushService } from '@/api/pushService';
+import { refreshQueries } from '@/api/queryCache';
+import { useOffline } from '@/stores/offline';
+import { useSession } from '@/stores/session';
+
+/** Registers a signed-in phone, and refreshes what is on screen when a push says that something changed. */
+export function usePush(): void {
+  const needsToken = useSession(
+    ({ user, expired }) => Platform.OS !== 'web' && !expired && user?.pushToken === null,
+  );
+  const offline = useOffline();
+  useEffect(() => {
+    // A failure leaves the token unset, so the next start or reconnection tries again.
+    if (needsToken && !offline) pushService.register(`local-${randomUUID()}`).catch(() => undefined);
+  }, [needsToken, offline]);
+  useEffect(() => pushService.onReceive(() => void refreshQueries()), []);
+}

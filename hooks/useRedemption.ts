@@ -1,0 +1,48 @@
+import type { Coupon } from '@goodround/contract';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useRef, useState } from 'react';
+import { isRefusal } from '@/api/apiError';
+import { redeemCoupon } from '@/api/coupons';
+import { useAction } from './useAction';
+import { useIdempotencyKey } from './useIdempotencyKey';
+
+export interface Redemption {
+  redeem: (code: string) => void;
+  busy: boolean;
+  coupon: Coupon | undefined;
+  error: string | undefined;
+  /** Set where the answer was lost: trying again repeats a success rather than refusing it. */
+  retry: (() => void) | undefined;
+  next: () => void;
+}
+
+export function useRedemption(): Redemption {
+  const keys = useIdempotencyKey();
+  const [coupon, setCoupon] = useState<Coupon>();
+  // A camera reports one code several times, so after the first nothing is sent until `next`.
+  const heldCode = useRef<string>(undefined);
+  const action = useAction(
+    (code: string) => redeemCoupon(code, keys.keyFor(code)),
+    (redeemed) => {
+      keys.renew();
+      setCoupon(redeemed);
+      void notificationAsync(NotificationFeedbackType.Success);
+    },
+  );
+  return {
+    redeem(code) {
+      if (heldCode.current !== undefined) return;
+      heldCode.current = code;
+      action.run(code);
+    },
+    busy: action.busy,
+    coupon,
+    error: action.error,
+    retry: action.failure && !isRefusal(action.failure) ? () => action.run(heldCode.current!) : undefined,
+    next() {
+      heldCode.current = undefined;
+      setCoupon(undefined);
+      action.reset();
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import type { Point } from '@goodround/contract';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export interface NamedPoint extends Point {
+  label: string;
+}
+
+interface RememberedPlaces {
+  lastTyped?: NamedPoint;
+  /** The place whose lists are saved, for a start with no connection. */
+  lastShown?: NamedPoint;
+}
+
+/** Kept on the device alone. */
+export const useRememberedPlaces = create<RememberedPlaces>()(
+  persist((): RememberedPlaces => ({}), { name: 'places', storage: createJSONStorage(() => AsyncStorage) }),
+);
+
+export async function rememberedPlaces(): Promise<RememberedPlaces> {
+  if (!useRememberedPlaces.persist.hasHydrated()) await useRememberedPlaces.persist.rehydrate();
+  return useRememberedPlaces.getState();
+}
+
+export function forgetPlaces(): void {
+  useRememberedPlaces.setState({}, true);
+}

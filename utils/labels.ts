@@ -1,0 +1,45 @@
+import {
+  formatMiles,
+  formatSpan,
+  type AreaReach,
+  type CampaignType,
+  type VolunteerRole,
+} from '@goodround/contract';
+
+export function formatPoints(points: number): string {
+  return points.toLocaleString('en-US', { maximumFractionDigits: points < 1000 ? 2 : 0 });
+}
+
+/** `1 hour`, `1,200 hours`. */
+export function countOf(count: number, noun: string): string {
+  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** Why a result is in the list, or how narrowly circles miss a place. */
+export function describeReach({
+  milesOutside,
+  areaLabel,
+}: Pick<AreaReach, 'milesOutside' | 'areaLabel'>): string {
+  return milesOutside === 0
+    ? `Serves your area · ${areaLabel}`
+    : `Area ends ${formatMiles(milesOutside)} away`;
+}
+
+export function describeShift(role: VolunteerRole, timeZone: string): string {
+  return formatSpan(role.shiftStart, role.shiftEnd, timeZone);
+}
+
+export function describeWhere({ mode, location }: VolunteerRole): string {
+  if (mode === 'in_person') return location || 'In person';
+  return location === null ? 'Virtual. You see how to join once approved.' : `Virtual. ${location}`.trim();
+}
+
+export const CAMPAIGN_TYPE_LABELS: Record<CampaignType, string> = {
+  fundraising: 'Fundraising',
+  coupon_night: 'Coupon night',
+  volunteering: 'Volunteering',
+};
+
+export function deviceTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}

@@ -1,0 +1,2 @@
+/** Phones scan natively, so there is nothing to load. */
+export async function prepareScanner(): Promise<void> {}
