@@ -6,7 +6,8 @@ import { APP_ID, APP_NAME, APP_SCHEME, LINK_PATHS } from './contract/links';
 import colors from './utils/colors.json';
 import { version } from './package.json';
 
-const { EXPO_PUBLIC_API_URL, ANDROID_MAPS_API_KEY } = process.env;
+const EXPO_PUBLIC_API_URL = process.env.EXPO_PUBLIC_API_URL;
+const ANDROID_MAPS_API_KEY = process.env.ANDROID_MAPS_API_KEY;
 
 // Phones open only https links in an app.
 const linkHost = EXPO_PUBLIC_API_URL?.startsWith('https:')
@@ -19,7 +20,7 @@ const androidFirebaseFile = ifPresent('./google-services.json');
 
 // Firebase's plugins abort a build that lacks their files.
 const firebasePlugins =
-  iosFirebaseFile || androidFirebaseFile
+  iosFirebaseFile && androidFirebaseFile
     ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
     : [];
 

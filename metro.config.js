@@ -15,5 +15,10 @@ config.resolver.blockList = [
 // The web build's QR scanner is WebAssembly, which we serve ourselves.
 config.resolver.assetExts.push('wasm');
 
+// A module is run when it is first used, so the first screen does not wait for the camera, the map and the rest.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // Phones default to 14, which would draw everything smaller than the web does.
 module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

@@ -6,15 +6,15 @@ import type {
   Page,
   ProfileKind,
 } from '@goodround/contract';
-import { api } from './client';
+import { api, idempotent } from './client';
 
 export function getCampaign(id: string): Promise<Campaign> {
   return api.get(`/campaigns/${encodeURIComponent(id)}`);
 }
 
 /** Creates it where there is no id. */
-export function saveCampaign(id: string | undefined, input: CampaignInput): Promise<Campaign> {
-  return id ? api.patch(`/campaigns/${id}`, input) : api.post('/campaigns', input);
+export function saveCampaign(id: string | undefined, input: CampaignInput, key: string): Promise<Campaign> {
+  return id ? api.patch(`/campaigns/${id}`, input) : api.post('/campaigns', input, idempotent(key));
 }
 
 export function publishCampaign(id: string): Promise<Campaign> {

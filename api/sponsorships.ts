@@ -6,10 +6,10 @@ import type {
   SponsorshipInput,
   SponsorshipState,
 } from '@goodround/contract';
-import { api } from './client';
+import { api, idempotent } from './client';
 
-export function offerCoupon(input: SponsorshipInput): Promise<Sponsorship> {
-  return api.post('/sponsorships', input);
+export function offerCoupon(input: SponsorshipInput, key: string): Promise<Sponsorship> {
+  return api.post('/sponsorships', input, idempotent(key));
 }
 
 export function moveSponsorship(

@@ -12,8 +12,16 @@ export const MIN_RADIUS_MILES = 5;
 export const MAX_RADIUS_MILES = 200;
 export const MAX_AREAS = 10;
 
-export const latitudeField = Joi.number().unsafe().min(-90).max(90).label('Latitude');
-export const longitudeField = Joi.number().unsafe().min(-180).max(180).label('Longitude');
+// A hair from zero is zero: PostgreSQL refuses arithmetic whose result is too small to hold.
+const degreesField = (limit: number): Joi.NumberSchema =>
+  Joi.number()
+    .unsafe()
+    .min(-limit)
+    .max(limit)
+    .custom((degrees: number) => (Math.abs(degrees) < 1e-12 ? 0 : degrees));
+
+export const latitudeField = degreesField(90).label('Latitude');
+export const longitudeField = degreesField(180).label('Longitude');
 export const radiusField = wholeNumberField('Radius in miles', MIN_RADIUS_MILES, MAX_RADIUS_MILES);
 
 export const pointSchema = Joi.object<{ lat: number; lng: number }>({

@@ -48,7 +48,7 @@ export function idField(label: string): Joi.StringSchema {
   return parsedField(label, 'is not a valid id', (text) => (isId(text) ? text : null));
 }
 
-const INSTANT = /^2\d{3}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
+const INSTANT = /^2[0-8]\d\d-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,9})?)?(Z|[+-]\d\d:\d\d)$/;
 
 /** An ISO instant, cleaned to UTC so that two of them compare as text. */
 export function instantField(label: string): Joi.StringSchema {
@@ -62,7 +62,7 @@ export function endInstantField(label: string, startKey: string): Joi.StringSche
   return instantField(label).custom((end: string, helpers) => {
     const sibling: unknown = helpers.state.ancestors[0][startKey];
     const start = typeof sibling === 'string' ? sibling : '';
-    return INSTANT.test(start) && parseISO(end) <= parseISO(start)
+    return start.endsWith('Z') && parseISO(end) <= parseISO(start)
       ? helpers.message({ custom: '{#label} must be after the start' })
       : end;
   });
@@ -86,12 +86,18 @@ export function wholeNumberField(label: string, min: number, max: number): Joi.N
 }
 
 /** A list whose items are not looked at once it is too long, so that a huge one is refused quickly. */
-export function listField(label: string, item: Joi.Schema, max: number, tooMany: string): Joi.ArraySchema {
+export function listField(
+  label: string,
+  item: Joi.Schema,
+  max: number,
+  tooMany: string,
+  afterItems = (list: Joi.ArraySchema): Joi.ArraySchema => list,
+): Joi.ArraySchema {
   return Joi.array()
     .label(label)
     .when('.length', {
       is: Joi.number().max(max),
-      then: Joi.array().items(item),
+      then: afterItems(Joi.array().items(item)),
       otherwise: Joi.array().max(max).message(tooMany),
     });
 }

@@ -116,10 +116,12 @@ const profileFields = {
     `A profile can have at most ${MAX_IMAGES} images`,
   ),
   // Blank and repeated links do not count, so the limit proper comes after they are dropped.
-  videoUrls: listField('Videos', videoLinkField.allow(''), MAX_VIDEOS * 3, tooManyVideos)
-    .custom((links: string[]) => [...new Set(links.filter(Boolean))])
-    .max(MAX_VIDEOS)
-    .message(tooManyVideos),
+  videoUrls: listField('Videos', videoLinkField.allow(''), MAX_VIDEOS * 3, tooManyVideos, (list) =>
+    list
+      .custom((links: string[]) => [...new Set(links.filter(Boolean))])
+      .max(MAX_VIDEOS)
+      .message(tooManyVideos),
+  ),
 };
 
 const required = (field: Joi.Schema): Joi.Schema => field.required();

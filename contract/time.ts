@@ -2,10 +2,16 @@ import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { parsedField } from './fields';
 
+// Browsers give these older names, which iPhones do not know.
+const RENAMED_ZONES = new Map([
+  ['America/Indianapolis', 'America/Indiana/Indianapolis'],
+  ['America/Louisville', 'America/Kentucky/Louisville'],
+]);
+
 function knownZone(name: string): string | null {
   try {
-    new Intl.DateTimeFormat('en-US', { timeZone: name }).format();
-    return name;
+    const { timeZone } = new Intl.DateTimeFormat('en-US', { timeZone: name }).resolvedOptions();
+    return RENAMED_ZONES.get(timeZone) ?? timeZone;
   } catch {
     return null;
   }

@@ -119,7 +119,12 @@ function screensOf({ organizer, manager, person, campaign, shifts, gift, pending
       ['account', '/account', 'Sign out'],
       ['settings', '/settings', 'Notifications'],
       ['delete-account', '/settings', 'This cannot be undone', (page) => tap(page, 'Delete account')],
-      ['new-nonprofit', '/console/nonprofit/profile', 'Check the fields', (page) => tap(page, 'Publish')],
+      [
+        'new-nonprofit',
+        '/console/nonprofit/profile',
+        'Check the fields above',
+        (page) => tap(page, 'Publish'),
+      ],
       ['area-editor', '/console/nonprofit/profile', 'outside', drawAreas],
     ],
     organizer: [

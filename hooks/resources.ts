@@ -8,12 +8,14 @@ import type {
   ProfileKind,
 } from '@goodround/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { getCampaign, listOwnCampaigns } from '@/api/campaigns';
-import { getCoupon } from '@/api/coupons';
+import { getCoupon, listCoupons } from '@/api/coupons';
 import { discover, type Search } from '@/api/discovery';
-import { getDonation } from '@/api/donations';
+import { getDonation, listDonations } from '@/api/donations';
+import { listPledges } from '@/api/pledges';
 import { getProfile, type ProfileOfKind } from '@/api/profiles';
-import { queryClient } from '@/api/queryCache';
+import { queryClient, refreshQueries } from '@/api/queryCache';
 import { usePagedList, type PagedItems } from './usePagedList';
 import { useResource } from './useResource';
 
@@ -36,6 +38,8 @@ export function useOwnCampaigns(): PagedItems<CampaignSummary> {
   return usePagedList(['me', 'org', 'campaigns'], listOwnCampaigns);
 }
 
+export const OWN_LISTS = { donations: listDonations, pledges: listPledges, coupons: listCoupons };
+
 /** An item of one of the person's saved lists, so that its own screen opens at once, and offline too. */
 function fromSavedList<T extends { id: string }>(list: string, id: string): T | undefined {
   const saved = queryClient.getQueryData<{ pages: Page<T>[] }>(['me', list]);
@@ -51,9 +55,15 @@ export function useCoupon(id: string): UseQueryResult<Coupon> {
 }
 
 export function useDonation(id: string): UseQueryResult<Donation> {
-  return useResource(['me', 'donation', id], () => getDonation(id), {
+  const query = useResource(['me', 'donation', id], () => getDonation(id), {
     initialData: () => fromSavedList<Donation>('donations', id),
     refetchInterval: ({ state: { data } }) =>
       data?.state === 'pending' ? 2000 : Boolean(data?.mayStillSucceed) && 10_000,
   });
+  // A gift succeeds with no action of the app's, and changes totals, ranks and coupons.
+  const hasSucceeded = query.data?.state === 'succeeded';
+  useEffect(() => {
+    if (hasSucceeded) void refreshQueries();
+  }, [hasSucceeded]);
+  return query;
 }

@@ -1,14 +1,17 @@
-import type { Point } from '@goodround/contract';
+import { milesBetween, type Point } from '@goodround/contract';
 import { useEffect, useRef, useState } from 'react';
+import { AppState } from 'react-native';
 import { findPlace, namePoint } from '@/api/discovery';
 import { useOffline } from '@/stores/offline';
 import { rememberedPlaces, useRememberedPlaces, type NamedPoint } from '@/stores/places';
-import { useUser } from '@/stores/session';
+import { useSession, useUser } from '@/stores/session';
 import { devicePosition } from '@/utils/devicePosition';
+
+const DEVICE_LABEL = 'Your location';
 
 async function positionAsPlace(ask: boolean): Promise<NamedPoint | null> {
   const position = await devicePosition({ ask });
-  return position && { ...position, label: 'Your location' };
+  return position && { ...position, label: DEVICE_LABEL };
 }
 
 /** The device's position if permitted, else the home ZIP code, else the last place typed. */
@@ -22,6 +25,10 @@ async function startingPlace(homeZip: string | null | undefined): Promise<NamedP
     () => lastShown ?? null,
   );
 }
+
+// A position drifts a little even at rest, and each change would start the list afresh.
+const isSamePlace = (a: NamedPoint | null | undefined, b: NamedPoint | null): boolean =>
+  Boolean(a && b && a.label === b.label && milesBetween(a, b) < 0.25);
 
 export interface DiscoverPlace {
   /** Undefined while the starting place is being found, and null where there is none. */
@@ -43,9 +50,26 @@ export function useDiscoverPlace(): DiscoverPlace {
 
   useEffect(() => {
     let isCurrent = true;
-    void startingPlace(homeZip).then((found) => isCurrent && setStart(found));
-    return () => void (isCurrent = false);
+    async function findStart(): Promise<void> {
+      const found = await startingPlace(homeZip);
+      if (isCurrent) setStart((before) => (isSamePlace(before, found) ? before : found));
+    }
+    void findStart();
+    // The phone may have travelled while the app was in the background.
+    const waking = AppState.addEventListener('change', (state) => state === 'active' && void findStart());
+    return () => {
+      isCurrent = false;
+      waking.remove();
+    };
   }, [homeZip]);
+
+  useEffect(
+    () =>
+      useSession.subscribe(({ user }, before) => {
+        if (before.user && before.user.id !== user?.id) setChosen(undefined);
+      }),
+    [],
+  );
 
   // A slow answer for an earlier choice never replaces a later one.
   async function choose(finding: NamedPoint | Promise<NamedPoint | null>): Promise<void> {
@@ -53,7 +77,10 @@ export function useDiscoverPlace(): DiscoverPlace {
     const found = finding instanceof Promise ? await finding : finding;
     if (choice !== latestChoice.current) return;
     setLocationFailed(!found);
-    if (found) setChosen(found);
+    if (!found) return;
+    // The device's position is the start, not a choice, so that it goes on following the device.
+    if (found.label === DEVICE_LABEL) setStart(found);
+    setChosen(found.label === DEVICE_LABEL ? undefined : found);
   }
 
   return {

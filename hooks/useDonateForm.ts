@@ -20,16 +20,14 @@ export function useDonateForm(
   campaignId: string,
   onStarted: (donation: Donation) => void,
 ): Form<DonateValues> & { cents?: number } {
-  const keys = useIdempotencyKey();
+  const sendOnce = useIdempotencyKey();
   const form = useCheckedForm({
     defaults: { amount: '25', method: 'paypal' } as DonateValues,
     schema,
     fieldOf: (path) => (path === 'amountCents' ? 'amount' : path),
-    async save({ amount, method }) {
+    save({ amount, method }) {
       const input = { campaignId, amountCents: amount, method, returnTo: RETURN_TO };
-      const donation = await createDonation(input, keys.keyFor(input));
-      keys.renew();
-      return donation;
+      return sendOnce(input, (key) => createDonation(input, key));
     },
     onDone: onStarted,
   });

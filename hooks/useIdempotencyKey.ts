@@ -1,23 +1,18 @@
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 
-export interface IdempotencyKeys {
-  /** The same key for as long as the request is the same, so that a retry is not carried out twice. */
-  keyFor: (request: unknown) => string;
-  /** Call once the outcome is known: the next request is a new one, even if it reads the same. */
-  renew: () => void;
-}
-
-export function useIdempotencyKey(): IdempotencyKeys {
-  const last = useRef<{ request: string; key: string }>(undefined);
-  return {
-    keyFor(input) {
-      const request = JSON.stringify(input);
-      if (last.current?.request !== request) last.current = { request, key: randomUUID() };
-      return last.current.key;
-    },
-    renew() {
-      last.current = undefined;
-    },
+/** Sends a request under a key that it keeps until it succeeds, so that a retry after a lost reply is not done twice. */
+export function useIdempotencyKey(): <Result>(
+  request: unknown,
+  send: (key: string) => Promise<Result>,
+) => Promise<Result> {
+  const unanswered = useRef(new Map<string, string>());
+  return async (input, send) => {
+    const request = JSON.stringify(input);
+    const key = unanswered.current.get(request) ?? randomUUID();
+    unanswered.current.set(request, key);
+    const result = await send(key);
+    unanswered.current.delete(request);
+    return result;
   };
 }

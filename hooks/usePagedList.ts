@@ -1,6 +1,11 @@
 import type { Page } from '@goodround/contract';
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 export interface PagedItems<T> {
@@ -15,26 +20,33 @@ export interface PagedItems<T> {
 }
 
 interface Options<T> {
-  enabled?: boolean;
   /** For items that have no `id`. Keep it outside the component. */
   idOf?: (item: T) => string;
 }
 
 const ownId = (item: unknown): string => (item as { id: string }).id;
 
-export function usePagedList<T>(
-  queryKey: QueryKey,
-  loadPage: (cursor: string | undefined, signal: AbortSignal) => Promise<Page<T>>,
-  { enabled = true, idOf = ownId }: Options<T> = {},
-): PagedItems<T> {
-  const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+type LoadPage<T> = (cursor: string | undefined, signal: AbortSignal) => Promise<Page<T>>;
+type PagedQuery<T> = UseInfiniteQueryOptions<Page<T>, Error, InfiniteData<Page<T>>, QueryKey, string | null>;
+
+export function pagedQuery<T>(queryKey: QueryKey, loadPage: LoadPage<T>): PagedQuery<T> {
+  return {
     queryKey,
     // The first cursor is null, not undefined, to come back unchanged from storage.
-    initialPageParam: null as string | null,
+    initialPageParam: null,
     queryFn: ({ pageParam, signal }) => loadPage(pageParam ?? undefined, signal),
     getNextPageParam: (page) => page.nextCursor,
+  };
+}
+
+export function usePagedList<T>(
+  queryKey: QueryKey,
+  loadPage: LoadPage<T>,
+  { idOf = ownId }: Options<T> = {},
+): PagedItems<T> {
+  const { data, error, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+    ...pagedQuery(queryKey, loadPage),
     subscribed: useIsFocused(),
-    enabled,
   });
 
   // An item whose rank changes between two pages can come in both.

@@ -70,7 +70,9 @@ export function useProfileForm(
         ? { name, taxId, story, paypalEmail, ...shared }
         : { businessName, offerings, ...shared },
     async save(id, input) {
-      const saved = await saveProfile(kind, id, input);
+      // An earlier try whose reply was lost may have made it already.
+      const knownId = id ?? (await refreshUser())[`${kind}Id`] ?? undefined;
+      const saved = await saveProfile(kind, knownId, input);
       // The console finds the profile through the user, and a later refresh would also bring it.
       await refreshUser().catch(() => undefined);
       return saved;

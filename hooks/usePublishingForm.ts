@@ -1,13 +1,16 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useCheckedForm, type Form, type FormOptions } from './useCheckedForm';
+import { useIdempotencyKey } from './useIdempotencyKey';
 
 export interface PublishingForm<Values> extends Form<Values> {
   publish: () => void;
+  /** Says why a part of the form is not ready to be saved, or with no reason that it now is. */
+  hold: (part: string, reason: string | undefined) => void;
 }
 
 interface Options<Values, Input> extends Omit<FormOptions<Values, Input, string>, 'save'> {
   id: string | undefined;
-  save: (id: string | undefined, input: Input) => Promise<{ id: string }>;
+  save: (id: string | undefined, input: Input, idempotencyKey: string) => Promise<{ id: string }>;
   publish: (id: string) => Promise<unknown>;
 }
 
@@ -21,10 +24,14 @@ export function usePublishingForm<Values, Input>({
   // Publishing can be refused after the draft is made, and the next try must not make another.
   const savedId = useRef(id);
   const wantsPublishing = useRef(false);
+  const sendOnce = useIdempotencyKey();
+  const [holds, setHolds] = useState<Record<string, string | undefined>>({});
+  const [wasHeld, setWasHeld] = useState(false);
+  const heldFor = Object.values(holds).find(Boolean);
   const form = useCheckedForm({
     ...options,
     async save(input) {
-      const saved = await save(savedId.current, input);
+      const saved = await sendOnce(input, (key) => save(savedId.current, input, key));
       savedId.current = saved.id;
       if (wantsPublishing.current) await publish(saved.id);
       return saved.id;
@@ -33,7 +40,16 @@ export function usePublishingForm<Values, Input>({
 
   function submit(andPublish: boolean): void {
     wantsPublishing.current = andPublish;
-    form.submit();
+    setWasHeld(Boolean(heldFor));
+    if (!heldFor) form.submit();
   }
-  return { ...form, submit: () => submit(false), publish: () => submit(true) };
+
+  return {
+    ...form,
+    error: (wasHeld && heldFor) || form.error,
+    dirty: form.dirty || Boolean(heldFor),
+    submit: () => submit(false),
+    publish: () => submit(true),
+    hold: (part, reason) => setHolds((all) => ({ ...all, [part]: reason })),
+  };
 }

@@ -1,4 +1,4 @@
-import type { Coupon } from '@goodround/contract';
+import { check, redemptionSchema, type Coupon } from '@goodround/contract';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useRef, useState } from 'react';
 import { isRefusal } from '@/api/apiError';
@@ -17,14 +17,17 @@ export interface Redemption {
 }
 
 export function useRedemption(): Redemption {
-  const keys = useIdempotencyKey();
+  const sendOnce = useIdempotencyKey();
   const [coupon, setCoupon] = useState<Coupon>();
   // A camera reports one code several times, so after the first nothing is sent until `next`.
   const heldCode = useRef<string>(undefined);
   const action = useAction(
-    (code: string) => redeemCoupon(code, keys.keyFor(code)),
+    (typed: string) => {
+      // Cleaned first, so that a code scanned and then typed is one request.
+      const code = check(redemptionSchema, { code: typed }).value?.code ?? typed;
+      return sendOnce(code, (key) => redeemCoupon(code, key));
+    },
     (redeemed) => {
-      keys.renew();
       setCoupon(redeemed);
       void notificationAsync(NotificationFeedbackType.Success);
     },

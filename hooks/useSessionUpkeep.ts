@@ -2,12 +2,14 @@ import { StackActions } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { refreshUser } from '@/api/account';
-import { forgetQueries, refreshQueries } from '@/api/queryCache';
+import { forgetQueries, queryClient, refreshQueries } from '@/api/queryCache';
 import { usePendingSignIn } from '@/stores/pendingSignIn';
 import { forgetPlaces } from '@/stores/places';
 import { useSession } from '@/stores/session';
 import { navigationRef, openRoutes } from '@/utils/navigationRef';
+import { OWN_LISTS } from './resources';
 import { isSigningIn, openSignIn } from './signInGate';
+import { pagedQuery } from './usePagedList';
 
 /** Picks up a sign-in that a restart cut short, unless a link has asked for another screen. */
 function resumeSignIn(): void {
@@ -23,7 +25,7 @@ export function useSessionUpkeep(navigatorReady: boolean): void {
   const userId = useSession((session) => session.user?.id);
   const expired = useSession((session) => session.expired);
 
-  useQuery({
+  const { dataUpdatedAt: userRefreshedAt } = useQuery({
     queryKey: ['me'],
     queryFn: ({ signal }) => refreshUser(signal),
     enabled: Boolean(token) && !expired,
@@ -41,6 +43,13 @@ export function useSessionUpkeep(navigatorReady: boolean): void {
     void (someoneLeft ? forgetQueries() : refreshQueries());
     if (!token && openRoutes().length > 1) navigationRef.dispatch(StackActions.popToTop());
   }, [token, userId]);
+
+  // Loaded ahead of need whenever the user is, so that a coupon is there at a till with no signal.
+  useEffect(() => {
+    if (!userRefreshedAt) return;
+    for (const [name, list] of Object.entries(OWN_LISTS))
+      void queryClient.prefetchInfiniteQuery(pagedQuery<unknown>(['me', name], list));
+  }, [userRefreshedAt]);
 
   useEffect(() => {
     if (navigatorReady) resumeSignIn();

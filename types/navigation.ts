@@ -73,7 +73,6 @@ export type StackScreen = {
 
 declare global {
   // React Navigation types `useNavigation()` through this global.
-  // eslint-disable-next-line @typescript-eslint/no-namespace
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type
     interface RootParamList extends StackParams {}

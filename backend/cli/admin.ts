@@ -51,7 +51,11 @@ function profileCommand(does: string, done: string, change: typeof verifyOrg): C
     async run(context, typed) {
       const id = typed.trim().toLowerCase();
       if (!isId(id)) throw notFound('profile');
-      print(`${done} ${(await change(context, id)).name}`);
+      const { name, taxId, paypalEmail } = await change(context, id);
+      // They can change between the listing and the command, so the operator sees what was acted on.
+      print(
+        `${done} ${name}${taxId ? ` (tax ID ${formatTaxId(taxId)}, PayPal ${paypalEmail ?? 'not set'})` : ''}`,
+      );
     },
   };
 }

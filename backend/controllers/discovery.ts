@@ -4,7 +4,7 @@ import { BEFORE_ALL, rankedPage, type Rank, type RankedRow } from '../models/ran
 import type { Context } from '../services/context';
 import { imageUrl } from '../services/imageLinks';
 
-const CURSOR = /^(\d{1,10}) (\d{1,15}) (0|[01]\.\d+|[1-9](?:\.\d+)?e-\d{1,3})$/;
+const CURSOR = /^(\d{1,10}) (\d{1,15}) (0|[01]\.\d+|[1-9](?:\.\d+)?e-\d\d?)$/;
 const MAX_KEY = 2 ** 31 - 1;
 
 function toCursor([key, score, chord]: RankedRow): string {

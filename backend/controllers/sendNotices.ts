@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { Db, Row } from '../models/tables';
+import { newId, type Db, type Row } from '../models/tables';
 import { composeSignInText } from '../rules/signInMail';
 import type { Context } from '../services/context';
 
@@ -32,7 +32,8 @@ async function deliver(context: Context, notice: Claimed): Promise<void> {
   const text = signInRequestId
     ? await composeSignInText(context, signInRequestId, notice)
     : `${body}\n\n${context.publicUrl}${path}`;
-  const messageId = `<${id}@${new URL(context.publicUrl).hostname}>`;
+  // Each try at a sign-in mail has new secrets, so it must not be dropped as a copy.
+  const messageId = `<${signInRequestId ? newId() : id}@${new URL(context.publicUrl).hostname}>`;
   await context.mailer.send({ messageId, to: address, subject, text });
 }
 

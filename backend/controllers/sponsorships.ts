@@ -17,6 +17,7 @@ import { offerRef } from '../models/offers';
 import { pageOf } from '../models/paging';
 import { ownProfile, requireOwner } from '../models/profiles';
 import { newId, type Db, type Row, type Tables, type Trx } from '../models/tables';
+import { once } from '../rules/idempotency';
 import { notify } from '../rules/notices';
 import { sponsorshipApproved, sponsorshipDeclined, sponsorshipRequested } from '../rules/noticeTexts';
 import { requireOpen } from '../rules/requireOpen';
@@ -71,38 +72,48 @@ export async function listSponsorships(
   );
 }
 
+async function insertRequest(
+  trx: Trx,
+  userId: string,
+  { campaignId, offer }: SponsorshipInput,
+): Promise<string> {
+  const sponsor = await ownProfile(trx, userId, 'sponsor');
+  if (sponsor.status === 'suspended') throw conflict('Your sponsor profile is suspended');
+  if (sponsor.status === 'draft') throw conflict('Publish your sponsor profile first');
+  const locked = await lockCampaign(trx, campaignId, sponsor.id);
+  requireOpen(locked, 'sponsorships');
+  if (dayHasPassed(offer.expiresAt, locked.campaign.timeZone)) {
+    throw invalid({ 'offer.expiresAt': 'Expiry date has already passed' });
+  }
+  const standing = await trx
+    .selectFrom('sponsorships')
+    .select('id')
+    .where((eb) => eb.and({ campaignId, sponsorId: sponsor.id }))
+    .where('state', 'in', WITHDRAWABLE_STATES)
+    .execute();
+  if (standing.length >= MAX_STANDING_OFFERS) {
+    throw conflict(`A sponsor can have ${MAX_STANDING_OFFERS} offers on one campaign. Withdraw one first.`);
+  }
+  const id = newId();
+  await trx
+    .insertInto('sponsorships')
+    .values({ ...offer, id, campaignId, orgId: locked.org.id, sponsorId: sponsor.id })
+    .execute();
+  const sponsorship = await readSponsorship(trx, id);
+  await notify(trx, locked.org.ownerUserId, sponsorshipRequested(locked.campaign, sponsorship.offer));
+  return id;
+}
+
 export function offerCoupon(
   { db }: Context,
   userId: string,
-  { campaignId, offer }: SponsorshipInput,
+  input: SponsorshipInput,
+  key?: string,
 ): Promise<Sponsorship> {
-  return write(db, async (trx) => {
-    const sponsor = await ownProfile(trx, userId, 'sponsor');
-    if (sponsor.status === 'suspended') throw conflict('Your sponsor profile is suspended');
-    if (sponsor.status === 'draft') throw conflict('Publish your sponsor profile first');
-    const locked = await lockCampaign(trx, campaignId, sponsor.id);
-    requireOpen(locked, 'sponsorships');
-    if (dayHasPassed(offer.expiresAt, locked.campaign.timeZone)) {
-      throw invalid({ 'offer.expiresAt': 'Expiry date has already passed' });
-    }
-    const standing = await trx
-      .selectFrom('sponsorships')
-      .select('id')
-      .where((eb) => eb.and({ campaignId, sponsorId: sponsor.id }))
-      .where('state', 'in', WITHDRAWABLE_STATES)
-      .execute();
-    if (standing.length >= MAX_STANDING_OFFERS) {
-      throw conflict(`A sponsor can have ${MAX_STANDING_OFFERS} offers on one campaign. Withdraw one first.`);
-    }
-    const id = newId();
-    await trx
-      .insertInto('sponsorships')
-      .values({ ...offer, id, campaignId, orgId: locked.org.id, sponsorId: sponsor.id })
-      .execute();
-    const sponsorship = await readSponsorship(trx, id);
-    await notify(trx, locked.org.ownerUserId, sponsorshipRequested(locked.campaign, sponsorship.offer));
-    return sponsorship;
-  });
+  const attempt = { userId, key, request: ['offer coupon', input] };
+  return write(db, async (trx) =>
+    readSponsorship(trx, await once(trx, attempt, () => insertRequest(trx, userId, input))),
+  );
 }
 
 type LockedOffer = LockedCampaign & { offer: CouponOffer; sponsor: Row<'profiles'> };

@@ -2,12 +2,12 @@ import { campaignChangesSchema, newCampaignSchema, pageQuerySchema } from '@good
 import { Router } from 'express';
 import { listOpenCampaigns, listSponsoredCampaigns, readCampaign } from '../controllers/campaigns/readCampaign';
 import { cancelCampaign, createCampaign, editCampaign, publishCampaign } from '../controllers/campaigns/writeCampaign';
-import { forUser, forViewer } from '../middlewares/guards';
+import { forUser, forViewer, idempotencyKey } from '../middlewares/guards';
 
 export const campaignRoutes = Router()
   .post(
     '/campaigns',
-    forUser({ body: newCampaignSchema, creates: true }, (c) => createCampaign(c.context, c.userId, c.body)),
+    forUser({ body: newCampaignSchema, creates: true }, (c) => createCampaign(c.context, c.userId, c.body, idempotencyKey(c.req))),
   )
   .get(
     '/campaigns/:id',

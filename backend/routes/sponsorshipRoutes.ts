@@ -1,12 +1,12 @@
 import { newSponsorshipSchema, optionalDecisionSchema } from '@goodround/contract';
 import { Router } from 'express';
 import { approveSponsorship, declineSponsorship, offerCoupon, withdrawSponsorship } from '../controllers/sponsorships';
-import { forUser } from '../middlewares/guards';
+import { forUser, idempotencyKey } from '../middlewares/guards';
 
 export const sponsorshipRoutes = Router()
   .post(
     '/sponsorships',
-    forUser({ body: newSponsorshipSchema, creates: true }, (c) => offerCoupon(c.context, c.userId, c.body)),
+    forUser({ body: newSponsorshipSchema, creates: true }, (c) => offerCoupon(c.context, c.userId, c.body, idempotencyKey(c.req))),
   )
   .post(
     '/sponsorships/:id/approve',

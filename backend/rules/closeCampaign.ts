@@ -16,7 +16,7 @@ async function mayHoldMoney(trx: Trx, campaignId: string): Promise<boolean> {
   return gift !== undefined;
 }
 
-async function callOffFutureShifts(trx: Trx, campaign: Row<'campaigns'>): Promise<void> {
+export async function callOffFutureShifts(trx: Trx, campaign: Row<'campaigns'>): Promise<void> {
   const roles = await trx
     .selectFrom('roles')
     .selectAll()

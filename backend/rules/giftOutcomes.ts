@@ -84,7 +84,9 @@ export async function failGift(trx: Trx, gift: Gift, failureReason: string): Pro
   const isFinal = failureReason !== FAILURES.unconfirmed;
   if (gift.state !== 'pending' && !(gift.captureUnsettled && isFinal)) return;
   await updateGift(trx, gift, { state: 'failed', failureReason, captureUnsettled: !isFinal });
-  if (failureReason !== FAILURES.cancelled) await notify(trx, gift.userId, giftFailed(gift, failureReason));
+  // Someone who cancelled, or never reached PayPal, saw it happen and may have given again since.
+  const isNews = gift.orderId !== null && failureReason !== FAILURES.cancelled;
+  if (isNews) await notify(trx, gift.userId, giftFailed(gift, failureReason));
 }
 
 /** Applies each refund once, to a gift that has succeeded. */

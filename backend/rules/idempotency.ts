@@ -6,8 +6,13 @@ import { takeTurn } from './transaction';
 export interface Attempt {
   userId: string;
   key: string | undefined;
-  /** What is being asked, as values in a fixed order. */
-  request: (string | number)[];
+  /** The action's name and its input. */
+  request: unknown[];
+}
+
+function withSortedKeys(_key: string, value: unknown): unknown {
+  const isObject = typeof value === 'object' && value !== null && !Array.isArray(value);
+  return isObject ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => a.localeCompare(b))) : value;
 }
 
 /**
@@ -21,7 +26,7 @@ export async function once<Id extends string | null>(
 ): Promise<Id | string> {
   if (key === undefined) return action();
   await takeTurn(trx, `${userId} ${key}`);
-  const requestHash = hashOf(JSON.stringify(request));
+  const requestHash = hashOf(JSON.stringify(request, withSortedKeys));
   const earlier = await trx
     .selectFrom('idempotencyKeys')
     .select(['requestHash', 'resultId'])

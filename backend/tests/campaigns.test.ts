@@ -80,6 +80,10 @@ test('cancelling ends a campaign early once it holds a gift', async () => {
   const organizer = await newOrganizer(url);
   const [empty, funded] = [await publishCampaign(organizer), await publishCampaign(organizer)];
   await give(await signUp(url), funded);
+  await assertInvalid(
+    organizer.attempt('PATCH', `/campaigns/${funded.id}`, { startAt: hoursFromNow(1) }),
+    'startAt',
+  );
   assert.equal((await organizer.post(`/campaigns/${empty.id}/cancel`)).state, 'cancelled');
   assert.equal((await organizer.post(`/campaigns/${funded.id}/cancel`)).state, 'ended');
   assert.deepEqual((await guest.get(`/orgs/${organizer.org.id}/campaigns`)).items, []);

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { mailTo } from './support/apiClient';
 import {
   approvedOffer,
+  campaignInput,
   completedPledge,
   dayFromNow,
   newOrganizer,
@@ -119,6 +120,17 @@ test('a retry with the same key repeats the success', async () => {
     ],
   );
   await assertRefused(redeem(manager, second, 'scan'), 409, /different request/);
+});
+
+test('a campaign or an offer sent twice under one key is made once', async () => {
+  const { organizer, manager, campaign } = await sponsored();
+  for (const [person, path, body] of [
+    [organizer, '/campaigns', campaignInput()],
+    [manager, '/sponsorships', { campaignId: campaign.id, offer: offerInput() }],
+  ]) {
+    const send = (fields) => person.post(path, Object.fromEntries(fields), { 'Idempotency-Key': 'save' });
+    assert.equal((await send(Object.entries(body))).id, (await send(Object.entries(body).reverse())).id);
+  }
 });
 
 test('wrong guesses are limited', async () => {

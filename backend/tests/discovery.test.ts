@@ -103,6 +103,11 @@ test("a sponsor's upcoming campaigns are those that overlap its own circle", asy
   await assertInvalid(manager.attempt('GET', '/me/sponsor/upcoming?area=2'), 'area');
 });
 
+test('a point a hair from zero is searched like zero', async () => {
+  await newOrganizer(url, { areas: [{ ...areaAt(0), centerLng: 1e-300 }] });
+  assert.equal((await guest.get('/discover?kind=nonprofits&lat=1e-200&lng=0')).items[0].distanceMiles, 0);
+});
+
 test('a bad search is a 400 that names the field', async () => {
   const cases = [
     ['lat', '91'],

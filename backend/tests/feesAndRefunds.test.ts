@@ -75,6 +75,13 @@ test('a reversal that the order does not list is believed from its signed event'
   assert.equal((await read(gift)).state, 'refunded');
 });
 
+test('a reversal with no event at all is seen from its capture', async () => {
+  const gift = await giveCents(2500);
+  orderOf(gift).capture.status = 'REFUNDED';
+  await sweep(gift);
+  assert.deepEqual([(await read(gift)).state, await money()], ['refunded', [20_000, 0, 0]]);
+});
+
 test('a forged or altered webhook is refused and changes nothing', async () => {
   paypal.books.refund((await giveCents(2500)).providerRef, 100);
   const { headers, body } = lastEvent();

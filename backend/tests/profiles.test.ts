@@ -72,6 +72,13 @@ test('bad input names its field and changes nothing', async () => {
   assert.deepEqual(await owner.get(`/orgs/${org.id}`), org);
 });
 
+test('two spellings of a video are one, and a blank link is none', async () => {
+  const { org } = await newOrganizer(url, {
+    videoUrls: ['youtu.be/aqz-KE-bpKQ', ' ', 'youtube.com/shorts/aqz-KE-bpKQ'],
+  });
+  assert.deepEqual(org.videoUrls, ['https://www.youtube.com/watch?v=aqz-KE-bpKQ']);
+});
+
 test('changing who a nonprofit is, or where it is paid, clears its verification', async () => {
   const { org, patch } = await newOrganizer(url);
   for (const change of [

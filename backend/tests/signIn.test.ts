@@ -49,7 +49,7 @@ test('a link lapses after 15 minutes', async () => {
 
 test('five wrong codes end a mail, and ten in a day leave only the link', async () => {
   const email = newEmail();
-  for (const _round of [1, 2]) {
+  for (let round = 0; round < 2; round++) {
     const { code } = await requestSignInMail(url, email);
     const guesses = await Promise.all(
       Array.from({ length: 8 }, () => verify({ email, code: otherCode(code) })),

@@ -1,6 +1,6 @@
 import { areaSchema, check, MAX_RADIUS_MILES, MIN_RADIUS_MILES } from '@goodround/contract';
 import Slider from '@react-native-community/slider';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import { FieldError } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
@@ -38,6 +38,13 @@ export function AreaCard({
 }: AreaCardProps): ReactElement {
   const faults = check(areaSchema, area).fields ?? {};
   const miles = slidingMiles ?? area.radiusMiles;
+  const isHeld = useRef(false);
+
+  function commit(position: number): void {
+    isHeld.current = false;
+    onChange({ radiusMiles: milesAt(position) });
+  }
+
   return (
     <View className={`rounded-xl border ${isOpen ? 'border-accent' : 'border-line bg-card'}`}>
       <View className="flex-row items-center pr-1">
@@ -71,8 +78,10 @@ export function AreaCard({
               aria-valuemin={MIN_RADIUS_MILES}
               aria-valuemax={MAX_RADIUS_MILES}
               value={Math.log(drawableArea(area)?.radiusMiles ?? MIN_RADIUS_MILES)}
-              onValueChange={(position) => onSlide(milesAt(position))}
-              onSlidingComplete={(position) => onChange({ radiusMiles: milesAt(position) })}
+              onSlidingStart={() => (isHeld.current = true)}
+              // A screen reader changes the value with no slide to complete.
+              onValueChange={(position) => (isHeld.current ? onSlide(milesAt(position)) : commit(position))}
+              onSlidingComplete={commit}
               minimumTrackTintColor={colors.accent.DEFAULT}
               maximumTrackTintColor={colors.outline}
               thumbTintColor={colors.accent.DEFAULT}

@@ -1,5 +1,5 @@
 import { centerOf, MAX_AREAS, milesBetween, type Place, type Point } from '@goodround/contract';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { startTransition, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { namePoint } from '@/api/discovery';
 import { AreaMap } from '@/components/map/AreaMap';
@@ -18,9 +18,13 @@ interface AreaEditorProps {
   /** With one circle, as on a campaign, a new place replaces it. */
   single?: boolean;
   error?: string;
+  /** Given a reason not to save yet, or none. */
+  onHold: (reason: string | undefined) => void;
 }
 
-export function AreaEditor({ areas, onChange, single, error }: AreaEditorProps): ReactElement {
+const PLACE_NAME = /, [A-Z]{2}( \d{5})?$|^Point on the map$/;
+
+export function AreaEditor({ areas, onChange, single, error, onHold }: AreaEditorProps): ReactElement {
   const [openIndex, setOpenIndex] = useState(0);
   const [slidingMiles, setSlidingMiles] = useState<number>();
   const [checkedPlace, setCheckedPlace] = useState<Place>();
@@ -54,10 +58,11 @@ export function AreaEditor({ areas, onChange, single, error }: AreaEditorProps):
     setOpenIndex(Math.max(0, index <= openIndex ? openIndex - 1 : openIndex));
   }
 
-  // The old name would no longer be true of it. The new one applies only if the circle is still there, unrenamed.
+  // A place's name would no longer be true of it, but a name of the owner's own stays.
   async function moveTo(point: Point): Promise<void> {
     const oldLabel = areas[openIndex]?.label;
     change(openIndex, { centerLat: point.lat, centerLng: point.lng });
+    if (!PLACE_NAME.test(oldLabel ?? '')) return;
     const label = await namePoint(point);
     const isMoved = (area: AreaDraft): boolean =>
       area.label === oldLabel && milesBetween(point, centerOf(area)) === 0;
@@ -79,6 +84,9 @@ export function AreaEditor({ areas, onChange, single, error }: AreaEditorProps):
                 : 'Add a place you serve'
           }
           onPick={add}
+          onUnfinished={(isUnfinished) =>
+            onHold(isUnfinished ? 'Choose the place that you typed from its list, or clear it.' : undefined)
+          }
         />
       ) : (
         <Notice
@@ -109,7 +117,8 @@ export function AreaEditor({ areas, onChange, single, error }: AreaEditorProps):
               slidingMiles={index === openIndex ? slidingMiles : undefined}
               warning={isCurrent ? warningOf(index) : undefined}
               onOpen={() => setOpenIndex(index)}
-              onSlide={setSlidingMiles}
+              // The thumb moves at once, and the circle and the words follow without holding it up.
+              onSlide={(miles) => startTransition(() => setSlidingMiles(miles))}
               onChange={(changes) => change(index, changes)}
               onRemove={single ? undefined : () => remove(index)}
             />

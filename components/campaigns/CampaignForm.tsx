@@ -94,7 +94,12 @@ export function CampaignForm({ org, campaign }: { org: Org; campaign?: Campaign 
       </Section>
       {!raisesMoney(type) && <RoleFields form={form} />}
       <Section title="Where people find it">
-        <AreaEditor single areas={[area]} onChange={([next]) => next && form.set('area', next)} />
+        <AreaEditor
+          single
+          onHold={(reason) => form.hold('area', reason)}
+          areas={[area]}
+          onChange={([next]) => next && form.set('area', next)}
+        />
       </Section>
     </FormScreen>
   );

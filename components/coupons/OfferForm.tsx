@@ -15,6 +15,7 @@ import { FormChoice, FormDateTime, FormText } from '@/components/ui/FormFields';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Aside, Title } from '@/components/ui/Prose';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import type { ScreenProps } from '@/types/navigation';
 
 const KINDS = [
@@ -37,6 +38,7 @@ const schema = offerTermsSchema
 
 export function OfferForm({ campaign }: { campaign: Campaign }): ReactElement {
   const navigation = useNavigation<ScreenProps<'OfferCoupon'>['navigation']>();
+  const sendOnce = useIdempotencyKey();
   const form = useCheckedForm({
     defaults: {
       text: '',
@@ -53,7 +55,7 @@ export function OfferForm({ campaign }: { campaign: Campaign }): ReactElement {
       maxRedemptions: values.maxRedemptions.replace(/,(?=\d{3})/g, ''),
     }),
     fieldOf: (path) => path.replace('offer.', ''),
-    save: (offer) => offerCoupon({ campaignId: campaign.id, offer }),
+    save: (offer) => sendOnce(offer, (key) => offerCoupon({ campaignId: campaign.id, offer }, key)),
     onDone: () => navigation.replace('SponsorOffers'),
   });
   const isPercent = form.values.kind === 'percent';

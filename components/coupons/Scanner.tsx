@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Linking, Platform, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { prepareScanner } from '@/utils/prepareScanner';
@@ -21,15 +21,26 @@ export function Scanner({ onScan }: { onScan: (text: string) => void }): ReactEl
     );
   }, []);
 
-  const isDenied = permission?.granted === false && (wasAsked || permission.status === 'denied');
-  if (camera === 'failed' || isDenied) return <Notice tone="caution" message={TYPE_INSTEAD} />;
+  if (camera === 'failed') return <Notice tone="caution" message={TYPE_INSTEAD} />;
   if (!permission?.granted) {
+    const isDenied = wasAsked || permission?.status === 'denied';
+    const onlySettingsCanAllow = Platform.OS !== 'web' && permission?.canAskAgain === false;
     const ask = (): Promise<unknown> =>
       askPermission().then(
         () => setWasAsked(true),
         () => setCamera('failed'),
       );
-    return <Button variant="secondary" icon="camera-outline" label="Scan with the camera" onPress={ask} />;
+    return (
+      <>
+        <Notice tone="caution" message={isDenied ? TYPE_INSTEAD : null} />
+        <Button
+          variant="secondary"
+          icon="camera-outline"
+          label={onlySettingsCanAllow ? 'Allow the camera in Settings' : 'Scan with the camera'}
+          onPress={onlySettingsCanAllow ? () => Linking.openSettings() : ask}
+        />
+      </>
+    );
   }
   return (
     <View className="h-64 overflow-hidden rounded-xl bg-ink">

@@ -44,7 +44,7 @@ export function ResultsMap({ search, list, empty, onSearchHere }: ResultsMapProp
     const others = ranks.length - 1;
     return {
       ...center,
-      key,
+      id: key,
       text: others > 0 ? `${shown + 1}+` : String(shown + 1),
       label: items[shown]!.name + (others > 0 ? `, and ${others} more here` : ''),
       selected: shown === position,

@@ -43,7 +43,6 @@ export function FavoriteRow({ favorite }: { favorite: Favorite }): ReactElement 
   return (
     <Swipeable
       ref={swipeable}
-      testID={`favorite-${targetId}`}
       enabled={!offline}
       overshootRight={false}
       renderRightActions={() => <RemoveLabel />}

@@ -82,12 +82,12 @@ export function AreaMap({
       )}
       {markers.map((marker) => (
         <Marker
-          key={marker.key}
+          key={marker.id}
           coordinate={toLatLng(marker)}
           anchor={MIDDLE}
           zIndex={marker.selected ? 2 : 1}
           accessibilityLabel={marker.label}
-          onPress={() => events.onMarkerPress?.(marker.key)}
+          onPress={() => events.onMarkerPress?.(marker.id)}
         >
           <MarkerFace {...marker} />
         </Marker>

@@ -3,7 +3,7 @@ import type { MapFrame } from '@/utils/mapFrame';
 import { colors } from '@/utils/theme';
 
 export interface MapMarker extends Point {
-  key: string;
+  id: string;
   /** What is drawn on it: a rank. */
   text: string;
   label: string;
@@ -26,7 +26,7 @@ export interface AreaMapProps {
   point?: Point;
   /** For a map that only illustrates, on a screen that scrolls. */
   fixed?: boolean;
-  onMarkerPress?: (key: string) => void;
+  onMarkerPress?: (id: string) => void;
   onPress?: (point: Point) => void;
   onPanned?: (center: Point) => void;
 }

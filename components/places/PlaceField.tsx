@@ -1,5 +1,5 @@
 import { MAX_PLACE_TEXT_LENGTH, type Place } from '@goodround/contract';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { Platform, Pressable, ScrollView, Text, TextInput, View } from 'react-native';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
@@ -14,6 +14,8 @@ interface PlaceFieldProps {
   /** The place that was understood, shown whenever nothing is being typed. */
   value?: string;
   onPick: (place: Place) => void;
+  /** Told when there comes to be, or ceases to be, text that is not yet a place. */
+  onUnfinished?: (isUnfinished: boolean) => void;
   /** Beside the box, while nothing is being typed. */
   right?: ReactNode;
   /** Makes it a screen's search bar. These fill the screen below, and give way to the suggestions. */
@@ -45,11 +47,20 @@ export function PlaceField({
   placeholder = 'ZIP code, city or county',
   value = '',
   onPick,
+  onUnfinished,
   right,
   children,
 }: PlaceFieldProps): ReactElement {
   const search = usePlaceSearch(onPick);
   const isTyping = search.text !== null;
+  const isSuggesting = Boolean(search.text?.trim());
+  const tell = useEffectEvent((isUnfinished: boolean) => onUnfinished?.(isUnfinished));
+  useEffect(() => {
+    if (!isSuggesting) return;
+    tell(true);
+    return () => tell(false);
+  }, [isSuggesting]);
+
   const box = (
     <View className="flex-row items-center gap-1">
       <View className="min-h-12 flex-1 flex-row items-center rounded-full border border-outline bg-surface pl-4">
@@ -91,7 +102,6 @@ export function PlaceField({
       </Field>
     );
   }
-  const isSuggesting = Boolean(search.text?.trim());
   return (
     <View className="flex-1 bg-canvas">
       <View className="px-4 pb-2 pt-3">{box}</View>

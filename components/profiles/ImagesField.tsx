@@ -15,9 +15,11 @@ interface ImagesFieldProps {
   urls: string[];
   onChange: (urls: string[]) => void;
   error?: string;
+  /** Given a reason not to save yet, or none. */
+  onHold: (reason: string | undefined) => void;
 }
 
-export function ImagesField({ urls, onChange, error }: ImagesFieldProps): ReactElement {
+export function ImagesField({ urls, onChange, error, onHold }: ImagesFieldProps): ReactElement {
   const offline = useOffline();
   const [isUploading, setIsUploading] = useState(false);
   const [problem, setProblem] = useState<string>();
@@ -29,6 +31,7 @@ export function ImagesField({ urls, onChange, error }: ImagesFieldProps): ReactE
     try {
       const picked = await pickImages(room);
       setIsUploading(true);
+      onHold('Your pictures are still uploading.');
       if (picked.length > room) setProblem(`A profile can have at most ${MAX_IMAGES} images`);
       for (const image of picked.slice(0, room)) {
         added.push((await uploadImage(await toUploadForm(image))).url);
@@ -42,6 +45,7 @@ export function ImagesField({ urls, onChange, error }: ImagesFieldProps): ReactE
       );
     }
     setIsUploading(false);
+    onHold(undefined);
   }
 
   return (

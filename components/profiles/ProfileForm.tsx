@@ -80,6 +80,7 @@ export function ProfileForm({ kind, profile }: { kind: ProfileKind; profile?: Or
           areas={areas}
           onChange={(next) => form.set('areas', next)}
           error={form.errorOf('areas')}
+          onHold={(reason) => form.hold('areas', reason)}
         />
       </Section>
       <Section title="Show your work" hint="All of this is optional.">
@@ -87,6 +88,7 @@ export function ProfileForm({ kind, profile }: { kind: ProfileKind; profile?: Or
           urls={imageUrls}
           onChange={(next) => form.set('imageUrls', next)}
           error={form.errorOf('imageUrls')}
+          onHold={(reason) => form.hold('images', reason)}
         />
         {videoUrls.map((_, index) => (
           <FormText

@@ -1,4 +1,10 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+  useRoute,
+  type NavigationAction,
+} from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { Form } from '@/hooks/useCheckedForm';
 import { useOffline } from '@/stores/offline';
@@ -20,7 +26,12 @@ interface FormScreenProps<Values> {
 export function LeaveGuard({ dirty }: { dirty: boolean }): ReactElement {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(dirty, ({ data }) => setLeaving(data.action));
+  const { name, params } = useRoute();
+  usePreventRemove(dirty, ({ data }) => {
+    setLeaving(data.action);
+    // The question can be seen only on its own screen, which a link may have covered.
+    if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo(name, params));
+  });
   return (
     <ConfirmSheet
       visible={Boolean(leaving)}

@@ -41,9 +41,12 @@ export function PagedList<T>({ list, renderItem, empty, header, footer }: PagedL
             ListEmptyComponent={empty}
             ListFooterComponent={list.hasMore ? more : items.length > 0 ? footer : null}
             onEndReached={list.loadMore}
-            onEndReachedThreshold={1}
-            initialNumToRender={12}
-            windowSize={9}
+            onEndReachedThreshold={2}
+            initialNumToRender={8}
+            // Small batches keep each frame short while scrolling.
+            maxToRenderPerBatch={2}
+            updateCellsBatchingPeriod={16}
+            windowSize={7}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ flexGrow: 1, paddingBottom }}
             refreshControl={

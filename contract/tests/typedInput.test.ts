@@ -14,6 +14,7 @@ import {
   parseDollars,
   redemptionSchema,
   taxIdField,
+  timeZoneField,
   typedDollarsField,
   videoLinkField,
 } from '@goodround/contract';
@@ -112,6 +113,13 @@ test('a wall-clock time is the same there before and after the clocks change', (
   assert.equal(
     formatSpan('2030-03-20T14:00:00Z', '2030-03-20T17:00:00Z', 'America/New_York'),
     'Wed, Mar 20, 2030, 10:00 AM – 1:00 PM EDT',
+  );
+});
+
+test('a time zone is stored under the name that phones know', () => {
+  assert.deepEqual(
+    ['america/chicago', 'US/Eastern', 'America/Indianapolis'].map((zone) => valueOf(timeZoneField, zone)),
+    ['America/Chicago', 'America/New_York', 'America/Indiana/Indianapolis'],
   );
 });
 

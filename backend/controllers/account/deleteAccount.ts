@@ -3,7 +3,7 @@ import { campaignRef, stateOf } from '../../models/campaigns';
 import { relist } from '../../models/listings';
 import { offerRef } from '../../models/offers';
 import type { Row, Trx } from '../../models/tables';
-import { closeCampaign } from '../../rules/closeCampaign';
+import { callOffFutureShifts, closeCampaign } from '../../rules/closeCampaign';
 import { notifyAll } from '../../rules/notices';
 import { couponsRevoked } from '../../rules/noticeTexts';
 import { recountSlots } from '../../rules/slots';
@@ -36,7 +36,9 @@ async function forgetVolunteer(trx: Trx, userId: string): Promise<void> {
 async function closeOrg(trx: Trx, orgId: string): Promise<void> {
   const campaigns = trx.selectFrom('campaigns').where('orgId', '=', orgId);
   for (const campaign of await campaigns.selectAll().execute()) {
-    if (!['ended', 'cancelled'].includes(stateOf(campaign))) await closeCampaign(trx, campaign);
+    // A shift can lie after its campaign's end, and has nobody to run it either.
+    const isOver = ['ended', 'cancelled'].includes(stateOf(campaign));
+    await (isOver ? callOffFutureShifts : closeCampaign)(trx, campaign);
   }
   // The organizer's own words go too, as they often hold an address or a phone number.
   const ids = campaigns.select('id');

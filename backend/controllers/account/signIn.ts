@@ -57,7 +57,7 @@ async function requestOfToken(trx: Trx, token: string): Promise<SignInRequest | 
 async function requestOfCode(trx: Trx, email: string, code: string): Promise<SignInRequest | Refusal> {
   await takeTurn(trx, email);
   if (await isOutOfGuesses(trx, email, WRONG_CODES_PER_DAY)) {
-    return tooMany('Too many wrong codes today. Sign in with the link in the e-mail instead.');
+    return tooMany('Too many wrong codes today. Ask for a new e-mail, and use its link.');
   }
   const requests = await usableRequests(trx).where('email', '=', email).execute();
   const request = requests.find(({ id, codeHash }) => codeHash === hashOfCode(id, code));

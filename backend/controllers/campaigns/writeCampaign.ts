@@ -6,27 +6,36 @@ import { relist } from '../../models/listings';
 import { ownProfile, requireOwner } from '../../models/profiles';
 import { newId, type Row, type Trx } from '../../models/tables';
 import { closeCampaign } from '../../rules/closeCampaign';
+import { once } from '../../rules/idempotency';
 import { replaceRoles } from '../../rules/replaceRoles';
 import { lockCampaign, lockProfiles, write, type LockedCampaign } from '../../rules/transaction';
 import type { Context } from '../../services/context';
 import { readCampaign } from './readCampaign';
 
+async function insertDraft(
+  trx: Trx,
+  userId: string,
+  { area, roles = [], ...input }: CampaignInput,
+): Promise<string> {
+  const org = await ownProfile(trx, userId, 'org');
+  await lockProfiles(trx, [org.id]);
+  const campaign = await trx
+    .insertInto('campaigns')
+    .values({ ...input, id: newId(), orgId: org.id, area: JSON.stringify(area ?? org.areas[0]) })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await replaceRoles(trx, campaign, roles);
+  return campaign.id;
+}
+
 export async function createCampaign(
   context: Context,
   userId: string,
-  { area, roles = [], ...input }: CampaignInput,
+  input: CampaignInput,
+  key?: string,
 ): Promise<Campaign> {
-  const id = newId();
-  await write(context.db, async (trx) => {
-    const org = await ownProfile(trx, userId, 'org');
-    await lockProfiles(trx, [org.id]);
-    const campaign = await trx
-      .insertInto('campaigns')
-      .values({ ...input, id, orgId: org.id, area: JSON.stringify(area ?? org.areas[0]) })
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    await replaceRoles(trx, campaign, roles);
-  });
+  const attempt = { userId, key, request: ['create campaign', input] };
+  const id = await write(context.db, (trx) => once(trx, attempt, () => insertDraft(trx, userId, input)));
   return readCampaign(context, id, userId);
 }
 
@@ -55,6 +64,9 @@ function checkEdit(campaign: Row<'campaigns'>, changes: Partial<CampaignInput>):
   if (campaign.status !== 'published') return;
   if (isPast(endAt))
     throw invalid({ endAt: 'End must be in the future. To stop now, cancel or end the campaign.' });
+  if (campaign.raisedCents > 0 && changes.startAt && !isPast(changes.startAt)) {
+    throw invalid({ startAt: 'This campaign has taken gifts, so its start cannot move into the future' });
+  }
   if (changes.type && changes.type !== campaign.type)
     throw conflict('A published campaign cannot change its type');
 }
@@ -68,9 +80,10 @@ export function editCampaign(
   return changeCampaign(context, userId, id, async (trx, { campaign }) => {
     checkEdit(campaign, changes);
     const { area = campaign.area, roles, ...columns } = changes;
+    const isPostponed = columns.startAt !== undefined && !isPast(columns.startAt);
     const edited = await trx
       .updateTable('campaigns')
-      .set({ ...columns, area: JSON.stringify(area) })
+      .set({ ...columns, area: JSON.stringify(area), ...(isPostponed && { announced: 'nothing' }) })
       .where('id', '=', id)
       .returningAll()
       .executeTakeFirstOrThrow();

@@ -76,7 +76,11 @@ export async function createDonation(
   input: DonationInput,
   key?: string,
 ): Promise<Donation> {
-  const attempt = { userId, key, request: ['donate', input.campaignId, input.amountCents, input.method] };
+  const attempt = {
+    userId,
+    key,
+    request: ['donate', input],
+  };
   const id = await write(context.db, (trx) =>
     once(trx, attempt, () => insertPending(context, trx, userId, input)),
   );

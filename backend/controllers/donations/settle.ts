@@ -126,6 +126,9 @@ async function followOrder(context: Context, gift: Gift, orderId: string, news: 
   if (capture) await recordCapture(context, gift, capture);
   const refunds = (order !== 'gone' && order.purchase_units?.[0]?.payments?.refunds) || [];
   for (const refund of refunds) await recordRefund(context, gift, refund);
+  // A reversal is not always listed, and its webhook may never come. Only what is left is taken.
+  if (capture?.status === 'REFUNDED')
+    await recordRefund(context, gift, { id: `rest of ${capture.id}`, amount: capture.amount });
   const isFruitless = !capture || ['DECLINED', 'FAILED'].includes(capture.status);
   return isFruitless && !isUnsettled(gift);
 }
@@ -147,11 +150,11 @@ export async function settleDonation(context: Context, id: string, news: News = 
   let [wasAsked, isOver] = [true, !before.orderId && !isUnsettled(before)];
   try {
     if (before.orderId) isOver = await followOrder(context, before, before.orderId, news);
+    if (news.refund) await recordRefund(context, before, news.refund);
   } catch (err) {
     wasAsked = false;
     log.warn({ err, donationId: id }, 'donation not settled yet');
   }
-  if (news.refund) await recordRefund(context, before, news.refund);
   await failIfOverdue(context, before);
   const after = await readGift(db, id);
   const checkAt = isOver && after.state === before.state ? null : nextCheck(settings, after);

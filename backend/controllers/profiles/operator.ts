@@ -10,9 +10,12 @@ export type OrgListing = Pick<
   'id' | 'name' | 'taxId' | 'status' | 'verified' | 'paypalEmail' | 'feesOwedCents'
 > & { ownerEmail: string | null; sharesTaxId: boolean };
 
-/** Every nonprofit, in batches, with what an operator needs to verify it. */
+/** Every nonprofit, and each deleted one that still owes fees, with what an operator needs to verify it. */
 export async function* listOrgs({ db }: Context): AsyncGenerator<OrgListing> {
-  const orgs = db.selectFrom('profiles').where('kind', '=', 'org').where('status', '<>', 'deleted');
+  const orgs = db
+    .selectFrom('profiles')
+    .where('kind', '=', 'org')
+    .where((eb) => eb('status', '<>', 'deleted').or('feesOwedCents', '>', 0));
   const shared = await orgs
     .select('taxId')
     .groupBy('taxId')

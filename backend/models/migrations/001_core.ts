@@ -7,11 +7,12 @@ create table users (
   email text not null unique,
   display_name text,
   home_zip text,
-  push_token text unique,
+  push_token text,
   notify_email boolean not null default true,
   notify_push boolean not null default true,
   created_at timestamptz not null default now()
 );
+create unique index on users (push_token) where push_token is not null;
 
 create table sessions (
   token_hash text primary key,

@@ -1,9 +1,9 @@
-import type { PayPalV6Namespace } from '@paypal/paypal-js/sdk-v6';
 import type {
   GooglePayButtonOptions,
   GooglePayIsReadyToPayRequest,
   GooglePayPaymentDataRequest,
   GooglePayPaymentMethodData,
+  PayPalV6Namespace,
 } from '@paypal/paypal-js/sdk-v6';
 
 interface GooglePaymentsClient {

@@ -48,7 +48,7 @@ export async function mailTo(url, to) {
 
 /** Every item of a paged list. */
 export async function allItems(client, path) {
-  const items = [];
+  const items: unknown[] = [];
   for (let cursor = ''; cursor !== null;) {
     const page = await client.get(
       `${path}${path.includes('?') ? '&' : '?'}cursor=${encodeURIComponent(cursor)}`,

@@ -10,7 +10,7 @@ export const dayFromNow = (days) => hoursFromNow(days * 24).slice(0, 10);
 export const newEmail = () => `person-${randomUUID().slice(0, 13)}@example.org`;
 
 export function secretsIn({ text }) {
-  return { token: /token=([\w-]+)/.exec(text)[1], code: /code is (\d{6})/.exec(text)[1] };
+  return { token: /token=([\w-]+)/.exec(text)?.[1], code: /code is (\d{6})/.exec(text)?.[1] };
 }
 
 export async function requestSignInMail(url, email) {

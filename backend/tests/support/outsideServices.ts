@@ -1,14 +1,16 @@
 import { once } from 'node:events';
 import express from 'express';
-import { simpleParser } from 'mailparser';
+import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { createPayPalSimulator } from '../../demo/paypal';
 import { createClient, eventually } from './apiClient';
 import { newEmail, secretsIn } from './builders';
 
+const portOf = (server) => server.address().port;
+
 /** A real SMTP server on loopback. While `isDown`, it puts off every mail. */
 export async function startSmtp() {
-  const smtp = { mails: [], isDown: false, refusals: 0 };
+  const smtp = { mails: [] as (ParsedMail & { recipients: string[] })[], isDown: false, refusals: 0 };
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -29,9 +31,9 @@ export async function startSmtp() {
   const mailsTo = (email, subject) =>
     smtp.mails.filter((mail) => mail.recipients.includes(email) && subject.test(mail.subject));
   return Object.assign(smtp, {
-    settings: { SMTP_URL: `smtp://127.0.0.1:${server.server.address().port}` },
+    settings: { SMTP_URL: `smtp://127.0.0.1:${portOf(server.server)}` },
     mailsTo,
-    close: () => new Promise((resolve) => server.close(resolve)),
+    close: () => new Promise<void>((resolve) => server.close(resolve)),
     async signUp(url, email = newEmail()) {
       await createClient(url).post('/auth/link', { email });
       const { token } = secretsIn(await eventually(() => mailsTo(email, /^Sign in/)[0]));
@@ -45,7 +47,7 @@ export async function listenOnLoopback(app) {
   const server = app.listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {
-    url: `http://127.0.0.1:${server.address().port}`,
+    url: `http://127.0.0.1:${portOf(server)}`,
     close() {
       server.close();
       server.closeAllConnections();

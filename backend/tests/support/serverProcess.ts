@@ -9,6 +9,9 @@ const optionsFor = (settings) => ({ env: { PATH: process.env.PATH, ...settings }
 export async function spawnServer(settings, ...flags) {
   const child = spawn(process.execPath, [...entry('server'), ...flags], optionsFor(settings));
   const exited = once(child, 'close');
+  const kill = () => child.kill();
+  process.on('exit', kill);
+  exited.then(() => process.off('exit', kill));
   let output = '';
   const url = await new Promise<string>((resolve, reject) => {
     for (const stream of [child.stdout, child.stderr]) {

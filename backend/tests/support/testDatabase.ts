@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 
-const { TEST_DATABASE_URL } = process.env;
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
 /** Test options for what only a PostgreSQL server can show, such as races. */
 export const onlyOnPostgres = { skip: !TEST_DATABASE_URL && 'needs a PostgreSQL server' };

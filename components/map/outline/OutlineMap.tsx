@@ -118,10 +118,10 @@ export function OutlineMap({
           </div>
           {markers.filter(isInView).map((marker) => (
             <Pressable
-              key={marker.key}
+              key={marker.id}
               role="button"
               aria-label={marker.label}
-              onPress={() => events.onMarkerPress?.(marker.key)}
+              onPress={() => events.onMarkerPress?.(marker.id)}
               className={`absolute h-11 w-11 items-center justify-center ${marker.selected ? 'z-20' : ''}`}
               style={placed(marker)}
             >

@@ -9,11 +9,10 @@ export interface Outline extends MapFrame {
   shape: Feature<Polygon | MultiPolygon>;
 }
 
-/* eslint-disable @typescript-eslint/no-require-imports -- An import would have tsc infer a type for every number. */
+// An import would have tsc infer a type for every number.
 const topology = require('us-atlas/counties-10m.json') as Topology<Record<string, GeometryCollection>>;
 /** Largest first. */
 export const towns = require('@/assets/map/towns.json') as Town[];
-/* eslint-enable @typescript-eslint/no-require-imports */
 
 /** Each with a rough circle round it, so that those out of view are never projected. */
 function outlinesOf(layer: 'states' | 'counties'): Outline[] {

@@ -1,0 +1,48 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { newOrganizer, publishCampaign, signUp } from '../backend/tests/support/builders';
+import { fill, openApp, sees, tap, typePlace, url } from './support/app';
+
+test('the area editor fits a county, answers for unsaved circles, and publishes', async () => {
+  const person = await signUp(url);
+  await openApp({ person, link: 'goodround://console/nonprofit/profile' });
+  await fill({ Name: 'Lakes Pantry', 'Tax ID (EIN)': '001234567' });
+  await typePlace('Add a place you serve', 'Schuyler County NY');
+  await sees(/Reaches \d+ ZIP codes/);
+  await typePlace('Would someone in ___ find us?', 'Ithaca NY');
+  await sees(/^No\. Ithaca, NY is 4 mi outside/);
+  fireEvent(screen.getByLabelText('Radius'), 'slidingStart');
+  fireEvent(screen.getByLabelText('Radius'), 'valueChange', Math.log(30));
+  await sees(/^Yes\. Someone in Ithaca/);
+  fireEvent(screen.getByLabelText('Radius'), 'slidingComplete', Math.log(30));
+  fireEvent.press(screen.getByTestId('map'), {
+    nativeEvent: { coordinate: { latitude: 42.09, longitude: -76.81 } },
+  });
+  await sees('Near Elmira, NY');
+
+  await fill({ 'Radius (mi)': '4' });
+  await sees(/from 5 to 200/);
+  await fill({ 'Radius (mi)': '12' });
+  await tap('Publish');
+  await sees('$200.00');
+  const { areas, status } = await person.get(`/orgs/${(await person.get('/me')).orgId}`);
+  expect([status, areas]).toEqual([
+    'published',
+    [{ label: 'Near Elmira, NY', centerLat: 42.09, centerLng: -76.81, radiusMiles: 12 }],
+  ]);
+});
+
+test("the phone's own picker sets a date in the campaign's zone", async () => {
+  const organizer = await newOrganizer(url);
+  const { id } = await publishCampaign(organizer, {
+    endAt: '2031-01-10T23:59:00-06:00',
+    timeZone: 'America/Chicago',
+  });
+  await openApp({ person: organizer, link: `goodround://console/nonprofit/campaign?id=${id}` });
+  await tap('End date');
+  fireEvent(screen.getByTestId('date-time-picker'), 'valueChange', {}, new Date('2031-05-31T12:00:00Z'));
+  if (Platform.OS === 'ios') await tap('Done');
+  await tap('Save changes');
+  await sees(/May 31, 2031, 11:59 PM CDT/);
+  expect((await organizer.get(`/campaigns/${id}`)).endAt).toBe('2031-06-01T04:59:00.000Z');
+});
