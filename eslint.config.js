@@ -18,13 +18,11 @@ const BACKEND_LAYERS = [
 ].map((name) => `backend/${name}`);
 
 const oneWay = (layers) =>
-  layers
-    .slice(1)
-    .map((target, index) => ({
-      target,
-      from: layers.slice(0, index + 1),
-      message: 'Imports run one way: see docs/architecture.md.',
-    }));
+  layers.slice(1).map((target, index) => ({
+    target,
+    from: layers.slice(0, index + 1),
+    message: 'Imports run one way: see docs/architecture.md.',
+  }));
 
 const SHARE_ONLY_CONTRACT = 'The app and the backend share only contract/.';
 

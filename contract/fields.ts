@@ -1,6 +1,7 @@
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import Joi from 'joi';
+import { withCommas } from './money';
 
 // PostgreSQL cannot store NUL or half a surrogate pair, and no other control code belongs in prose.
 const UNPRINTABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff]/u;
@@ -76,7 +77,7 @@ export function dayField(label: string): Joi.StringSchema {
 
 /** A whole number in a range, with one message that states the range whatever the fault. */
 export function wholeNumberField(label: string, min: number, max: number): Joi.NumberSchema {
-  const range = `{#label} must be a whole number from ${min} to ${max.toLocaleString('en-US')}`;
+  const range = `{#label} must be a whole number from ${min} to ${withCommas(max)}`;
   return Joi.number()
     .integer()
     .min(min)

@@ -1,9 +1,14 @@
 import Joi from 'joi';
 
+/** `1,250.5`. Intl would do it, at a cost that shows in a scrolling list. */
+export function withCommas(number: number): string {
+  return String(number).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+}
+
 /** `$1,250.00`. */
 export function formatCents(cents: number): string {
   const size = Math.abs(cents);
-  const dollars = String(Math.floor(size / 100)).replace(/\B(?=(\d{3})+$)/g, ',');
+  const dollars = withCommas(Math.floor(size / 100));
   return `${cents < 0 ? '-' : ''}$${dollars}.${String(size % 100).padStart(2, '0')}`;
 }
 

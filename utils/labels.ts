@@ -1,18 +1,19 @@
 import {
   formatMiles,
   formatSpan,
+  withCommas,
   type AreaReach,
   type CampaignType,
   type VolunteerRole,
 } from '@goodround/contract';
 
 export function formatPoints(points: number): string {
-  return points.toLocaleString('en-US', { maximumFractionDigits: points < 1000 ? 2 : 0 });
+  return withCommas(points < 1000 ? points : Math.floor(points));
 }
 
 /** `1 hour`, `1,200 hours`. */
 export function countOf(count: number, noun: string): string {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${withCommas(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 /** Why a result is in the list, or how narrowly circles miss a place. */

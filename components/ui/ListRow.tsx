@@ -52,7 +52,8 @@ export function ListRow({
     </>
   );
   return (
-    <View>
+    // Containment spares a browser from laying out every row again when one is added.
+    <View className="web:[contain:content]">
       {onPress ? (
         <Pressable role="button" onPress={() => onPress()} className={`${layout} active:bg-line`}>
           {content}

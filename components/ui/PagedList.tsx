@@ -46,7 +46,7 @@ export function PagedList<T>({ list, renderItem, empty, header, footer }: PagedL
             // Small batches keep each frame short while scrolling.
             maxToRenderPerBatch={2}
             updateCellsBatchingPeriod={16}
-            windowSize={7}
+            windowSize={5}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ flexGrow: 1, paddingBottom }}
             refreshControl={

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Text, TextInput, View, type TextInputProps } from 'react-native';
 import { colors } from '@/utils/theme';
 import { Field, inputBoxClass, type FieldLabels } from './Field';
@@ -6,20 +6,9 @@ import { Field, inputBoxClass, type FieldLabels } from './Field';
 export interface TextFieldProps extends FieldLabels, TextInputProps {
   /** Such as `$`. */
   prefix?: string;
-  /** Sits inside the box, after the text. */
-  right?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
-export function TextField({
-  label,
-  hint,
-  error,
-  className,
-  prefix,
-  right,
-  ...input
-}: TextFieldProps): ReactElement {
+export function TextField({ label, hint, error, className, prefix, ...input }: TextFieldProps): ReactElement {
   const [focused, setFocused] = useState(false);
   return (
     <Field label={label} hint={hint} error={error} className={className}>
@@ -41,7 +30,6 @@ export function TextField({
           }}
           className={`min-w-0 flex-1 px-4 py-3 text-[16px] text-ink web:outline-none ${input.multiline ? 'min-h-28' : 'min-h-12'}`}
         />
-        {right}
       </View>
     </Field>
   );

@@ -10,7 +10,9 @@ const HARMLESS = /not wrapped in act|not configured to support act|Some of the c
 let logged = [];
 beforeEach(() => {
   logged = [];
-  jest.spyOn(console, 'error').mockImplementation((...parts) => HARMLESS.test(parts[0]) || logged.push(parts));
+  jest
+    .spyOn(console, 'error')
+    .mockImplementation((...parts) => HARMLESS.test(parts[0]) || logged.push(parts));
 });
 afterEach(() => expect(logged).toEqual([]));
 

@@ -1,6 +1,7 @@
 import {
   formatMiles,
   liesInside,
+  withCommas,
   type Area,
   type Coverage,
   type Place,
@@ -72,7 +73,7 @@ function warningFor(area: Area, index: number, areas: Area[]): string | undefine
 const listFormat = new Intl.ListFormat('en');
 
 function summarize(zipCount: number, largest: NamedPlace[], missed: Missed[]): string {
-  const zipWords = `${zipCount.toLocaleString('en-US')} ZIP ${zipCount === 1 ? 'code' : 'codes'}`;
+  const zipWords = `${withCommas(zipCount)} ZIP ${zipCount === 1 ? 'code' : 'codes'}`;
   const including =
     largest.length > 0 ? `, including ${listFormat.format(largest.map(({ name }) => name))}` : '';
   const misses = missed.map(({ town, milesOutside }) => `${town.name} (by ${formatMiles(milesOutside)})`);
