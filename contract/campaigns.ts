@@ -94,11 +94,7 @@ export function raisesMoney(type: CampaignType): boolean {
   return type !== 'volunteering';
 }
 
-export const roleSchema = Joi.object<
-  RoleInput,
-  false,
-  RoleInput & Pick<VolunteerRole, 'campaignId' | 'filled'>
->({
+const roleSchema = Joi.object<RoleInput, false, RoleInput & Pick<VolunteerRole, 'campaignId' | 'filled'>>({
   id: idField('Role'),
   title: lineField('Role title', 100).required(),
   shiftStart: instantField('Shift start').required(),

@@ -61,7 +61,7 @@ export interface CompletionReport {
   note?: string;
 }
 
-export const pledgeNoteField = paragraphsField('Note', 1000).allow('');
+const pledgeNoteField = paragraphsField('Note', 1000).allow('');
 
 export const newPledgeSchema = Joi.object<PledgeInput>({
   roleId: idField('Role').required(),

@@ -17,7 +17,7 @@ export interface MapFrame {
 
 export const MILES_PER_DEGREE = toRadians(EARTH_RADIUS_MILES);
 
-export const WHOLE_COUNTRY: MapFrame = { center: { lat: 38.5, lng: -96.5 }, radiusMiles: 1400 };
+const WHOLE_COUNTRY: MapFrame = { center: { lat: 38.5, lng: -96.5 }, radiusMiles: 1400 };
 
 /** Holds all the circles. Averaging vectors, not degrees, keeps it right across the 180th meridian. */
 export function frameAround(circles: Omit<Area, 'label'>[]): MapFrame {

@@ -5,7 +5,7 @@ import { listLedger } from '@/api/profiles';
 import { OwnProfile } from '@/components/profiles/OwnProfile';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FactsCard } from '@/components/ui/FactsCard';
-import { ListRow } from '@/components/ui/ListRow';
+import { ItemRow } from '@/components/ui/ItemRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { Aside } from '@/components/ui/Prose';
 import { usePagedList } from '@/hooks/usePagedList';
@@ -44,7 +44,7 @@ export function LedgerScreen({ route }: ScreenProps<'Ledger'>): ReactElement {
             </View>
           }
           renderItem={({ reason, createdAt, deltaCents }) => (
-            <ListRow
+            <ItemRow
               title={reason}
               subtitle={formatDate(createdAt, deviceTimeZone())}
               figure={`${deltaCents > 0 ? '+' : ''}${formatCents(deltaCents)}`}

@@ -5,7 +5,7 @@ import compression from 'compression';
 import express, { Router, type RequestHandler } from 'express';
 import { Refusal } from '../config/refusal';
 import { PROJECT_ROOT } from '../config/settings';
-import { readLinkPreview, type LinkPreview } from '../controllers/linkPreviews';
+import { readSharedItem, type SharedItem } from '../controllers/sharedItems';
 import { contextOf } from '../middlewares/guards';
 import type { Context } from '../services/context';
 import { html, page, type Markup } from './html';
@@ -21,7 +21,7 @@ function appPage(title: string, text: string, head: Markup = html``): string {
   return readFileSync(SHELL, 'utf8').replace(/<title>.*?<\/title>/s, () => titled.text);
 }
 
-function previewTags({ publicUrl }: Context, target: Target, preview: LinkPreview): Markup {
+function previewTags({ publicUrl }: Context, target: Target, preview: SharedItem): Markup {
   const tags = {
     site_name: APP_NAME,
     type: 'website',
@@ -37,7 +37,7 @@ function sharedLink(targetType: Target['targetType']): RequestHandler {
   return async (req, res) => {
     const context = contextOf(req);
     const target = { targetType, targetId: String(req.params.id) };
-    const preview = isId(target.targetId) && (await readLinkPreview(context, target).catch(hiddenFromGuests));
+    const preview = isId(target.targetId) && (await readSharedItem(context, target).catch(hiddenFromGuests));
     if (preview) res.send(appPage(preview.title, preview.description, previewTags(context, target, preview)));
     // The app still loads, as the visitor may be the draft's owner.
     else res.status(404).send(appPage(APP_NAME, 'We could not find that page.'));

@@ -9,7 +9,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Avatar } from '@/components/ui/Avatar';
 import type { IconName } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { ItemRow } from '@/components/ui/ItemRow';
 import { StatePill } from '@/components/ui/StatePill';
 
 export const CAMPAIGN_ICONS: Record<CampaignType, IconName> = {
@@ -28,7 +28,7 @@ export function CampaignRow({ campaign }: { campaign: CampaignSummary }): ReactE
   const when =
     state === 'scheduled' ? `From ${formatDate(startAt, timeZone)}` : `Until ${formatDate(endAt, timeZone)}`;
   return (
-    <ListRow
+    <ItemRow
       title={title}
       subtitle={raisesMoney(type) ? describeRaised(campaign) : 'Volunteering'}
       aside={when}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { listCoupons } from '@/api/coupons';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow } from '@/components/ui/ListRow';
+import { ItemRow } from '@/components/ui/ItemRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { StatePill } from '@/components/ui/StatePill';
 import { usePagedList } from '@/hooks/usePagedList';
@@ -15,7 +15,7 @@ export function CouponsTab(): ReactElement {
     <PagedList
       list={usePagedList(['me', 'coupons'], listCoupons)}
       renderItem={({ id, state, offer }) => (
-        <ListRow
+        <ItemRow
           title={describeDeal(offer)}
           subtitle={`${offer.text}\n${describeTerms(offer)}`}
           pills={<StatePill state={state} />}
@@ -29,7 +29,7 @@ export function CouponsTab(): ReactElement {
               onPress={() => navigation.navigate('Coupon', { id })}
             />
           )}
-        </ListRow>
+        </ItemRow>
       )}
       empty={
         <EmptyState

@@ -1,6 +1,6 @@
 import { formatCentsShort, type Sponsorship } from '@goodround/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { ListRow } from '@/components/ui/ListRow';
+import { ItemRow } from '@/components/ui/ItemRow';
 import { Aside } from '@/components/ui/Prose';
 import { StatePill } from '@/components/ui/StatePill';
 import { describeDeal, describeTerms } from './OfferCard';
@@ -16,7 +16,7 @@ export function SponsorshipRow({
 }: SponsorshipRowProps): ReactElement {
   const minimum = `Minimum gift ${formatCentsShort(offer.minDonationCents)}.`;
   return (
-    <ListRow
+    <ItemRow
       title={describeDeal(offer)}
       subtitle={`${offer.text}\nFor ${campaign.title}, by ${campaign.orgName}\n${minimum} ${describeTerms(offer)}`}
       detail={<Aside>{decisionReason && `Reason: ${decisionReason}`}</Aside>}
@@ -24,6 +24,6 @@ export function SponsorshipRow({
       pills={<StatePill state={state} />}
     >
       {children}
-    </ListRow>
+    </ItemRow>
   );
 }

@@ -2,7 +2,7 @@ import { formatMiles, type DiscoverItem, type DiscoverKind } from '@goodround/co
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { Avatar } from '@/components/ui/Avatar';
-import { ListRow } from '@/components/ui/ListRow';
+import { ItemRow } from '@/components/ui/ItemRow';
 import { Pill } from '@/components/ui/Pill';
 import { describeReach, formatPoints } from '@/utils/labels';
 
@@ -25,7 +25,7 @@ export const ResultRow = memo(function ResultRow({
   const navigation = useNavigation();
   const { id, name, impactScore, openToGive, openToVolunteer } = item;
   return (
-    <ListRow
+    <ItemRow
       title={name}
       subtitle={[item.orgName, reason ?? describeReach(item)].filter(Boolean).join('\n')}
       leading={
@@ -42,6 +42,6 @@ export const ResultRow = memo(function ResultRow({
       onPress={() => navigation.navigate(SCREENS[kind], { id })}
     >
       {children}
-    </ListRow>
+    </ItemRow>
   );
 });

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { listDonations } from '@/api/donations';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListRow } from '@/components/ui/ListRow';
+import { ItemRow } from '@/components/ui/ItemRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { Aside } from '@/components/ui/Prose';
 import { StatePill } from '@/components/ui/StatePill';
@@ -25,7 +25,7 @@ export function DonationsTab(): ReactElement {
         timeZone,
         failureReason,
       }) => (
-        <ListRow
+        <ItemRow
           title={campaignTitle}
           subtitle={`${orgName} · ${formatDate(createdAt, timeZone)}`}
           detail={

@@ -8,7 +8,7 @@ import { removeFavorite } from '@/api/favorites';
 import { Avatar } from '@/components/ui/Avatar';
 import { FieldError } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
+import { ItemRow } from '@/components/ui/ItemRow';
 import { useAction } from '@/hooks/useAction';
 import { useOffline } from '@/stores/offline';
 import { colors } from '@/utils/theme';
@@ -52,7 +52,7 @@ export function FavoriteRow({ favorite }: { favorite: Favorite }): ReactElement 
     >
       <View className="flex-row items-center bg-canvas pr-2">
         <View className="flex-1">
-          <ListRow
+          <ItemRow
             title={name}
             subtitle={orgName ?? undefined}
             detail={<FieldError error={removal.error} />}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { movePledge } from '@/api/pledges';
 import { Button } from '@/components/ui/Button';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
-import { ListRow } from '@/components/ui/ListRow';
+import { ItemRow } from '@/components/ui/ItemRow';
 import { Aside } from '@/components/ui/Prose';
 import { StatePill } from '@/components/ui/StatePill';
 import { useHasPassed } from '@/hooks/useHasPassed';
@@ -34,7 +34,7 @@ export function PledgeRow({ pledge }: { pledge: Pledge }): ReactElement {
     PLEDGE_MOVES.cancel.from.includes(state),
   ];
   return (
-    <ListRow
+    <ItemRow
       title={`${role.title} · ${campaign.title}`}
       subtitle={`${campaign.orgName}\n${describeShift(role, campaign.timeZone)}`}
       detail={
@@ -70,6 +70,6 @@ export function PledgeRow({ pledge }: { pledge: Pledge }): ReactElement {
           )}
         </View>
       )}
-    </ListRow>
+    </ItemRow>
   );
 }

@@ -2,7 +2,7 @@ import type { Pledge, PledgeState } from '@goodround/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { Text } from 'react-native';
 import { listPledgeQueue } from '@/api/pledges';
-import { ListRow } from '@/components/ui/ListRow';
+import { ItemRow } from '@/components/ui/ItemRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { Paragraph } from '@/components/ui/Prose';
 import { usePagedList } from '@/hooks/usePagedList';
@@ -16,7 +16,7 @@ function QueueRow({ pledge, children }: { pledge: Pledge; children: ReactNode })
   const { role, campaign, reportedHours } = pledge;
   const note = reportedHours === null ? pledge.note : pledge.reportNote;
   return (
-    <ListRow
+    <ItemRow
       title={volunteerName(pledge)}
       subtitle={`${role.title} · ${campaign.title}\n${describeShift(role, campaign.timeZone)}`}
       figure={
@@ -32,7 +32,7 @@ function QueueRow({ pledge, children }: { pledge: Pledge; children: ReactNode })
       }
     >
       {children}
-    </ListRow>
+    </ItemRow>
   );
 }
 

@@ -30,7 +30,7 @@ export interface ZipPoint extends Point {
   town: NamedPlace;
 }
 
-export const PLACE_FILE = new URL('data/places.json', import.meta.url);
+const PLACE_FILE = new URL('data/places.json', import.meta.url);
 
 function load(): {
   towns: NamedPlace[];

@@ -3,17 +3,17 @@ import type { Context } from '../services/context';
 import { readCampaign } from './campaigns/readCampaign';
 import { readOrg, readSponsor } from './profiles/readProfile';
 
-export interface LinkPreview {
+export interface SharedItem {
   title: string;
   description: string;
   imageUrl?: string;
 }
 
 /** What a guest would see of the item, so a preview shows nothing private. */
-export async function readLinkPreview(
+export async function readSharedItem(
   context: Context,
   { targetType, targetId }: Target,
-): Promise<LinkPreview> {
+): Promise<SharedItem> {
   if (targetType === 'sponsor') {
     const { businessName, offerings, imageUrls } = await readSponsor(context, targetId);
     return { title: businessName, description: offerings, imageUrl: imageUrls[0] };

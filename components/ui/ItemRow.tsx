@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, Text, View } from 'react-native';
 
-interface ListRowProps {
+interface ItemRowProps {
   title: string;
   subtitle?: string;
   /** Further lines under the subtitle. */
@@ -18,7 +18,7 @@ interface ListRowProps {
   children?: ReactNode;
 }
 
-export function ListRow({
+export function ItemRow({
   title,
   subtitle,
   detail,
@@ -28,7 +28,7 @@ export function ListRow({
   aside,
   onPress,
   children,
-}: ListRowProps): ReactElement {
+}: ItemRowProps): ReactElement {
   const layout = 'min-h-14 flex-row items-center gap-3 px-4 py-3';
   const content = (
     <>
