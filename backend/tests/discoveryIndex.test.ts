@@ -98,8 +98,9 @@ const searches = fc
   .map(({ widen, limit, circle, bearing, where }) => {
     const { centerLat, centerLng, radiusMiles } = circles[circle];
     const edge = radiusMiles + widen;
+    // Never on the edge itself, where rounding decides: a millionth of a mile is as near as this goes.
     const miles = {
-      inside: edge / 3,
+      inside: edge / Math.E,
       'just inside': edge - 1e-6,
       'just outside': edge + 1e-6,
       beyond: edge + 90,
