@@ -76,7 +76,8 @@ export function PlaceField({
           onChangeText={search.type}
           onSubmitEditing={search.submit}
           maxLength={MAX_PLACE_TEXT_LENGTH}
-          selectTextOnFocus
+          // The web selects a moment after the focus, which would swallow a first letter typed at once.
+          selectTextOnFocus={!isTyping && value !== ''}
           autoCorrect={false}
           autoComplete="off"
           returnKeyType="search"
