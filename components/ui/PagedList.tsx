@@ -1,10 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, RefreshControl, View } from 'react-native';
+import { FlatList, Platform, RefreshControl, View } from 'react-native';
 import type { PagedItems } from '@/hooks/usePagedList';
 import { useOffline } from '@/stores/offline';
 import { colors } from '@/utils/theme';
 import { Loader, Spinner } from './Loader';
 import { useBottomInset } from './useBottomInset';
+
+// A browser lays out a long column of blocks faster than a flex one.
+const STACKED_ROWS = Platform.OS === 'web' ? ({ display: 'block' } as object) : undefined;
 
 interface PagedListProps<T> {
   list: PagedItems<T>;
@@ -48,7 +51,7 @@ export function PagedList<T>({ list, renderItem, empty, header, footer }: PagedL
             updateCellsBatchingPeriod={16}
             windowSize={5}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ flexGrow: 1, paddingBottom }}
+            contentContainerStyle={[{ flexGrow: 1, paddingBottom }, items.length > 0 && STACKED_ROWS]}
             refreshControl={
               <RefreshControl
                 refreshing={pulled && !offline}
