@@ -7,7 +7,7 @@ import { createLogger } from '../config/logger';
 import { readSettings } from '../config/settings';
 import { seededRandom } from '../demo/seededRandom';
 import { openDatabase } from '../models/openDatabase';
-import { eventually } from './support/apiClient';
+import { eventually, eventuallyPasses } from './support/apiClient';
 import { approvedOffer, orgInput, publishCampaign, sponsorInput } from './support/builders';
 import { decide, startGift, visit } from './support/gifts';
 import { assertBooksBalance } from './support/inspect';
@@ -125,29 +125,31 @@ test(
     await Promise.all(plans.map(play));
     assert.ok(await restarted);
 
-    // Checks that are minutes away are brought forward, as time would. Nothing else is touched.
-    const orders = [...paypal.books.orders.values()];
-    const theirs = Object.fromEntries(
-      orders.map((order) => [order.unit.custom_id, paypal.books.keptCents(order)]),
-    );
-    const gifts = await eventually(async () => {
-      await sql`update donations set check_at = now() where check_at is not null`.execute(db);
-      await sleep(2000);
-      const rows = await db.selectFrom('donations').selectAll().execute();
-      const isSettled = (gift) =>
-        gift.state !== 'pending' &&
-        !gift.captureUnsettled &&
-        (gift.succeededAt ? gift.amountCents - gift.refundedCents : 0) === theirs[gift.id];
-      return rows.every(isSettled) && rows;
-    }, 120_000);
-
     const expectedState = ({ fate }) =>
       fate === 'refunded' ? fate : /paid|abandoned|cleared|part/.test(fate) ? 'succeeded' : 'failed';
+    const orders = [...paypal.books.orders.values()];
+    // The sweeper may still be capturing approved orders, so both sets of books are read afresh each time.
+    const gifts = await eventuallyPasses(async () => {
+      // Checks that are minutes away are brought forward, as time would. Nothing else is touched.
+      await sql`update donations set check_at = now() where check_at > now()`.execute(db);
+      await sleep(2000);
+      const rows = await db.selectFrom('donations').selectAll().execute();
+      const ours = rows.map(({ id, state, captureUnsettled, succeededAt, amountCents, refundedCents }) => [
+        id,
+        { state, captureUnsettled, keptCents: succeededAt ? amountCents - refundedCents : 0 },
+      ]);
+      const theirs = orders.map((order) => [
+        order.unit.custom_id,
+        {
+          state: expectedState(planOf(order)),
+          captureUnsettled: false,
+          keptCents: paypal.books.keptCents(order),
+        },
+      ]);
+      assert.deepEqual(Object.fromEntries(ours), Object.fromEntries(theirs));
+      return rows;
+    }, 120_000);
     assert.deepEqual([orders.length, gifts.length], [GIFTS, GIFTS]);
-    assert.deepEqual(
-      plans.map(({ id }) => gifts.find((gift) => gift.id === id).state),
-      plans.map(expectedState),
-    );
     await assertBooksBalance(db);
 
     // A mail that was sent just as the server died goes again under the same Message-ID, and is one receipt.

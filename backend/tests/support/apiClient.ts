@@ -68,3 +68,14 @@ export async function eventually(probe, limitMs = 60_000) {
   }
   throw new Error(`Never came true: ${probe}`);
 }
+
+/** Gives the result of the first run whose assertions hold. Where none does, it fails with the last one's diff. */
+export async function eventuallyPasses(check, limitMs?) {
+  let failure;
+  const attempt = () =>
+    check().then(
+      (result) => ({ result }),
+      (error) => void (failure = error),
+    );
+  return (await eventually(attempt, limitMs).catch(() => Promise.reject(failure))).result;
+}
