@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { emailField, lineField, parsedField } from './fields';
+import { emailField, lineField, parsedField, SEPARATORS } from './fields';
 
 export interface User {
   id: string;
@@ -33,7 +33,7 @@ export const signInRequestSchema = Joi.object<{ email: string }>({ email: emailF
 export const signInCodeField = parsedField(
   'Code',
   'must be the six digits from the e-mail',
-  (text) => /^\d{6}$/.exec(text.replace(/[\s-]/g, ''))?.[0],
+  (text) => /^\d{6}$/.exec(text.replace(SEPARATORS, ''))?.[0],
 );
 
 export type SignInProof = { token: string } | { email: string; code: string };

@@ -8,6 +8,7 @@ import {
   lineField,
   listField,
   paragraphsField,
+  required,
   wholeNumberField,
 } from './fields';
 import { centsField, type CentsRange } from './money';
@@ -90,6 +91,10 @@ export function isOpen(state: CampaignState): boolean {
   return state === 'scheduled' || state === 'active';
 }
 
+export function isOver(state: CampaignState): boolean {
+  return state === 'ended' || state === 'cancelled';
+}
+
 export function raisesMoney(type: CampaignType): boolean {
   return type !== 'volunteering';
 }
@@ -123,5 +128,5 @@ export const campaignChangesSchema = Joi.object<Partial<CampaignInput>>({
 
 export const newCampaignSchema = campaignChangesSchema.fork(
   ['type', 'title', 'startAt', 'endAt', 'timeZone'],
-  (field) => field.required(),
+  required,
 ) as Joi.ObjectSchema<CampaignInput>;

@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import type { CampaignRef } from './campaigns';
-import { lineField } from './fields';
+import { lineField, SEPARATORS } from './fields';
 import type { CouponOffer } from './sponsorships';
 
 export type CouponState = 'issued' | 'redeemed' | 'expired';
@@ -17,8 +17,5 @@ export interface Coupon {
 }
 
 export const redemptionSchema = Joi.object<{ code: string }>({
-  code: lineField('Coupon code', 100)
-    .replace(/[\s\u2010-\u2015-]/g, '')
-    .uppercase()
-    .required(),
+  code: lineField('Coupon code', 100).replace(SEPARATORS, '').uppercase().required(),
 });

@@ -1,7 +1,7 @@
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import Joi from 'joi';
-import { withCommas } from './money';
+import { withCommas } from './counts';
 
 // PostgreSQL cannot store NUL or half a surrogate pair, and no other control code belongs in prose.
 const UNPRINTABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff]/u;
@@ -11,6 +11,11 @@ function printable(schema: Joi.StringSchema): Joi.StringSchema {
     .pattern(UNPRINTABLE, { invert: true })
     .message('{#label} has a character that cannot be shown');
 }
+
+/** What people put between the groups of a code or number: spaces, and any kind of hyphen or dash. */
+export const SEPARATORS = /[\s\u2010-\u2015-]/g;
+
+export const required = (field: Joi.Schema): Joi.Schema => field.required();
 
 /** Text on one line: any run of spaces or line breaks becomes one space. */
 export function lineField(label: string, maxLength: number): Joi.StringSchema {
@@ -75,10 +80,19 @@ export function dayField(label: string): Joi.StringSchema {
   );
 }
 
-/** A whole number in a range, with one message that states the range whatever the fault. */
+const JoiWithCommas: Joi.Root = Joi.extend({
+  type: 'number',
+  base: Joi.number(),
+  prepare: (value: unknown) =>
+    typeof value === 'string' && /^\s*\d{1,3}(,\d{3})+\s*$/.test(value)
+      ? { value: value.replaceAll(',', '') }
+      : undefined,
+});
+
+/** A whole number in a range, typed with or without commas. One message states the range, whatever the fault. */
 export function wholeNumberField(label: string, min: number, max: number): Joi.NumberSchema {
   const range = `{#label} must be a whole number from ${min} to ${withCommas(max)}`;
-  return Joi.number()
+  return JoiWithCommas.number()
     .integer()
     .min(min)
     .max(max)
@@ -102,13 +116,3 @@ export function listField(
       otherwise: Joi.array().max(max).message(tooMany),
     });
 }
-
-export interface Decision {
-  reason: string;
-}
-
-const reasonField = paragraphsField('Reason', 500);
-
-export const decisionSchema = Joi.object<Decision>({ reason: reasonField.required() });
-
-export const optionalDecisionSchema = Joi.object<Partial<Decision>>({ reason: reasonField.empty('') });

@@ -6,6 +6,7 @@ export interface Point {
 }
 
 export const EARTH_RADIUS_MILES = 3958.7613;
+export const METERS_PER_MILE = 1609.344;
 
 export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;

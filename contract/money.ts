@@ -1,15 +1,11 @@
 import Joi from 'joi';
 
-/** `1,250.5`. Intl would do it, at a cost that shows in a scrolling list. */
-export function withCommas(number: number): string {
-  return String(number).replace(/\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
-}
+// Made once, since making one costs far more than using it.
+const DOLLARS = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
 
 /** `$1,250.00`. */
 export function formatCents(cents: number): string {
-  const size = Math.abs(cents);
-  const dollars = withCommas(Math.floor(size / 100));
-  return `${cents < 0 ? '-' : ''}$${dollars}.${String(size % 100).padStart(2, '0')}`;
+  return DOLLARS.format(cents / 100);
 }
 
 /** `$25`, but `$19.99`. */
@@ -40,6 +36,8 @@ export interface CentsRange {
   min: number;
   max: number;
 }
+
+export type MoneyField = (label: string, range: CentsRange) => Joi.Schema;
 
 function rangeAdvice({ min, max }: CentsRange): string {
   return `{#label} must be from ${formatCentsShort(min)} to ${formatCentsShort(max)}`;

@@ -3,7 +3,7 @@ import type { CampaignRef, VolunteerRole } from './campaigns';
 import { idField, paragraphsField, parsedField } from './fields';
 import { pageFields, type PageQuery } from './paging';
 
-export const PLEDGE_STATES = [
+const PLEDGE_STATES = [
   'pending',
   'approved',
   'declined',
@@ -68,13 +68,15 @@ export const newPledgeSchema = Joi.object<PledgeInput>({
   note: pledgeNoteField,
 });
 
-const HOURS_ADVICE = 'must be from 0.5 to 24, with at most two decimals';
+export const HOURS_RANGE = { min: 0.5, max: 24 };
+
+const HOURS_ADVICE = `must be from ${HOURS_RANGE.min} to ${HOURS_RANGE.max}, with at most two decimals`;
 
 // Two decimals keep an hour's worth in whole cents.
 function readHours(text: string): number | null {
   const digits = /^(\d*[.,]?\d{0,2}) ?(h|hrs?|hours?)?$/i.exec(text)?.[1];
   const hours = Number(digits?.replace(',', '.'));
-  return hours >= 0.5 && hours <= 24 ? hours : null;
+  return hours >= HOURS_RANGE.min && hours <= HOURS_RANGE.max ? hours : null;
 }
 
 export const completionReportSchema = Joi.object<CompletionReport>({

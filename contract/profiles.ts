@@ -1,6 +1,14 @@
 import Joi from 'joi';
 import { areasSchema, type Area } from './areas';
-import { emailField, lineField, listField, paragraphsField, parsedField } from './fields';
+import {
+  emailField,
+  lineField,
+  listField,
+  paragraphsField,
+  parsedField,
+  required,
+  SEPARATORS,
+} from './fields';
 import type { Impact } from './score';
 import { videoLinkField } from './video';
 
@@ -12,7 +20,11 @@ export const PROFILE_NOUNS: Record<ProfileKind, string> = { org: 'nonprofit', sp
 export const SIGN_UP_CREDIT_CENTS = 20_000;
 export const MAX_IMAGES = 10;
 export const MAX_IMAGE_BYTES = 10 * 1024 * 1024;
+/** The longer side, in pixels, that a picture is made down to. */
+export const IMAGE_SIDE = 1600;
 export const MAX_VIDEOS = 3;
+
+export const TOO_MANY_IMAGES = `A profile can have at most ${MAX_IMAGES} images`;
 
 interface ProfileInput {
   contact?: string;
@@ -97,7 +109,7 @@ export interface Waiting {
 export const taxIdField = parsedField(
   'Tax ID',
   'must be nine digits, like 12-3456789',
-  (text) => /^\d{9}$/.exec(text.replace(/[\s\u2010-\u2015-]/g, ''))?.[0],
+  (text) => /^\d{9}$/.exec(text.replace(SEPARATORS, ''))?.[0],
 );
 
 export function formatTaxId(taxId: string): string {
@@ -109,12 +121,7 @@ const tooManyVideos = `A profile can have at most ${MAX_VIDEOS} videos`;
 const profileFields = {
   contact: paragraphsField('Contact', 500).allow(''),
   areas: areasSchema,
-  imageUrls: listField(
-    'Images',
-    lineField('Image', 500),
-    MAX_IMAGES,
-    `A profile can have at most ${MAX_IMAGES} images`,
-  ),
+  imageUrls: listField('Images', lineField('Image', 500), MAX_IMAGES, TOO_MANY_IMAGES),
   // Blank and repeated links do not count, so the limit proper comes after they are dropped.
   videoUrls: listField('Videos', videoLinkField.allow(''), MAX_VIDEOS * 3, tooManyVideos, (list) =>
     list
@@ -123,8 +130,6 @@ const profileFields = {
       .message(tooManyVideos),
   ),
 };
-
-const required = (field: Joi.Schema): Joi.Schema => field.required();
 
 export const orgChangesSchema = Joi.object<Partial<OrgInput>>({
   name: lineField('Name', 150),

@@ -2,16 +2,17 @@ import Joi from 'joi';
 import type { CampaignRef } from './campaigns';
 import { GIFT_RANGE } from './donations';
 import { dayField, idField, lineField, wholeNumberField } from './fields';
-import { centsField, formatCentsShort, type CentsRange } from './money';
+import { centsField, formatCentsShort, type CentsRange, type MoneyField } from './money';
 import { pageFields, type PageQuery } from './paging';
+import { formatDay } from './time';
 
-export const SPONSORSHIP_STATES = ['requested', 'approved', 'declined', 'withdrawn'] as const;
+const SPONSORSHIP_STATES = ['requested', 'approved', 'declined', 'withdrawn'] as const;
 export type SponsorshipState = (typeof SPONSORSHIP_STATES)[number];
 export type DiscountKind = 'percent' | 'fixed';
 
 export const WITHDRAWABLE_STATES: readonly SponsorshipState[] = ['requested', 'approved'];
-export const FIXED_DISCOUNT_RANGE: CentsRange = { min: 1, max: 1_000_000 };
-export const MIN_DONATION_RANGE: CentsRange = { min: 0, max: GIFT_RANGE.max };
+const FIXED_DISCOUNT_RANGE: CentsRange = { min: 1, max: 1_000_000 };
+const MIN_DONATION_RANGE: CentsRange = { min: 0, max: GIFT_RANGE.max };
 
 export interface OfferTerms {
   text: string;
@@ -50,24 +51,25 @@ export interface SponsorshipInput {
   offer: OfferTerms;
 }
 
-export const percentField = wholeNumberField('Percent off', 1, 100);
-
-export const offerTermsSchema = Joi.object<OfferTerms>({
-  text: lineField('Discount text', 200).required(),
-  kind: Joi.string().valid('percent', 'fixed').required().label('Discount kind'),
-  value: Joi.when('kind', {
-    is: 'percent',
-    then: percentField.required(),
-    otherwise: centsField('Amount off', FIXED_DISCOUNT_RANGE).required(),
-  }),
-  minDonationCents: centsField('Minimum donation', MIN_DONATION_RANGE).required(),
-  maxRedemptions: wholeNumberField('Maximum redemptions', 1, 1_000_000).required(),
-  expiresAt: dayField('Expiry date').required(),
-});
+/** The API reads the two amounts as cents, and the form as typed dollars. */
+export function offerTermsSchema(moneyField: MoneyField): Joi.ObjectSchema<OfferTerms> {
+  return Joi.object<OfferTerms>({
+    text: lineField('Discount text', 200).required(),
+    kind: Joi.string().valid('percent', 'fixed').required().label('Discount kind'),
+    value: Joi.when('kind', {
+      is: 'percent',
+      then: wholeNumberField('Percent off', 1, 100).required(),
+      otherwise: moneyField('Amount off', FIXED_DISCOUNT_RANGE).required(),
+    }),
+    minDonationCents: moneyField('Minimum donation', MIN_DONATION_RANGE).required(),
+    maxRedemptions: wholeNumberField('Maximum redemptions', 1, 1_000_000).required(),
+    expiresAt: dayField('Expiry date').required(),
+  });
+}
 
 export const newSponsorshipSchema = Joi.object<SponsorshipInput>({
   campaignId: idField('Campaign').required(),
-  offer: offerTermsSchema.required().label('Offer'),
+  offer: offerTermsSchema(centsField).required().label('Offer'),
 });
 
 export interface SponsorshipsQuery extends PageQuery {
@@ -90,6 +92,10 @@ export function describeDiscount({ kind, value }: Pick<OfferTerms, 'kind' | 'val
 export function describeCap(offer: Pick<CouponOffer, 'maxRedemptions' | 'redeemedCount'>): string {
   const first = offer.maxRedemptions === 1 ? 'redemption' : `${offer.maxRedemptions} redemptions`;
   return `First ${first}, ${offer.redeemedCount} used`;
+}
+
+export function describeTerms(offer: CouponOffer): string {
+  return `Good through ${formatDay(offer.expiresAt)}. ${describeCap(offer)}.`;
 }
 
 export function giftQualifies(offer: Pick<OfferTerms, 'minDonationCents'>, amountCents: number): boolean {

@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzName } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { parsedField } from './fields';
 
@@ -55,14 +55,16 @@ export function formatDay(day: string): string {
   return formatDate(`${day}T00:00:00Z`, 'UTC');
 }
 
+/** `Mar 2030`, from `2030-03`. */
+export function formatMonth(month: string): string {
+  return format(inZone(`${month}-01T00:00:00Z`, 'UTC'), 'MMM yyyy');
+}
+
 /** `Wed, Mar 20, 2030, 10:00 AM – 1:00 PM EDT`, naming the second day only where it differs. */
 export function formatSpan(start: Date | string, end: Date | string, timeZone: string): string {
   const dayAndTime = 'EEE, MMM d, yyyy, h:mm a';
   const sameDay = toWallTime(start, timeZone).day === toWallTime(end, timeZone).day;
-  const zoneName = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'short' })
-    .format(new Date(end))
-    .split(' ')
-    .pop();
+  const zoneName = tzName(timeZone, new Date(end), 'short');
   const from = format(inZone(start, timeZone), dayAndTime);
   return `${from} – ${format(inZone(end, timeZone), sameDay ? 'h:mm a' : dayAndTime)} ${zoneName}`;
 }

@@ -1,10 +1,9 @@
 import { execFileSync } from 'node:child_process';
-import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { findOnPath } from './findProgram';
+import { freePort } from './freePort';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
@@ -16,14 +15,6 @@ export function findPostgres(): string | undefined {
     .find(existsSync);
   const initdb = debian ?? findOnPath('initdb');
   return initdb && path.dirname(initdb);
-}
-
-export async function freePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), 'close');
-  return port;
 }
 
 export interface Cluster {

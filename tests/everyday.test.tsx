@@ -87,7 +87,7 @@ test('a crash is reported without its message, and there is a way back', async (
   const { org } = await newOrganizer(url);
   getApps.mockReturnValue([{}]);
   jest.spyOn(console, 'error').mockImplementation();
-  jest.spyOn(labels, 'countOf').mockImplementation(() => {
+  jest.spyOn(labels, 'formatPoints').mockImplementation(() => {
     throw new TypeError('pat@example.org');
   });
   await openApp({ link: `goodround://orgs/${org.id}` });

@@ -11,11 +11,6 @@ export function formatPoints(points: number): string {
   return withCommas(points < 1000 ? points : Math.floor(points));
 }
 
-/** `1 hour`, `1,200 hours`. */
-export function countOf(count: number, noun: string): string {
-  return `${withCommas(count)} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 /** Why a result is in the list, or how narrowly circles miss a place. */
 export function describeReach({
   milesOutside,

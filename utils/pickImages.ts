@@ -1,8 +1,7 @@
+import { IMAGE_SIDE } from '@goodround/contract';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 import { Platform } from 'react-native';
-
-const MAX_SIDE = 1600;
 
 /** The system's picker needs no permission: it hands over only what is picked. */
 export async function pickImages(selectionLimit: number): Promise<ImagePickerAsset[]> {
@@ -17,8 +16,8 @@ export async function pickImages(selectionLimit: number): Promise<ImagePickerAss
 /** Any picture that the device can read, HEIC included, as a JPEG small enough to upload quickly. */
 export async function toUploadForm({ uri, width, height }: ImagePickerAsset): Promise<FormData> {
   const image = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > MAX_SIDE)
-    image.resize(width > height ? { width: MAX_SIDE } : { height: MAX_SIDE });
+  if (Math.max(width, height) > IMAGE_SIDE)
+    image.resize(width > height ? { width: IMAGE_SIDE } : { height: IMAGE_SIDE });
   const jpeg = await (await image.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
   const form = new FormData();
   // React Native's FormData takes a description of a file, where a browser's takes its bytes.

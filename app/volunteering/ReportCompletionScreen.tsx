@@ -1,4 +1,4 @@
-import { completionReportSchema } from '@goodround/contract';
+import { completionReportSchema, HOURS_RANGE } from '@goodround/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { getPledge, movePledge } from '@/api/pledges';
@@ -30,7 +30,13 @@ export function ReportCompletionScreen({ navigation, route }: ScreenProps<'Repor
             <Aside>{`${campaign.title}\n${describeShift(role, campaign.timeZone)}`}</Aside>
           </View>
           <Notice tone="caution" message={decisionReason && `The organizer wrote: ${decisionReason}`} />
-          <FormText form={form} name="hours" label="Hours" inputMode="decimal" hint="From 0.5 to 24." />
+          <FormText
+            form={form}
+            name="hours"
+            label="Hours"
+            inputMode="decimal"
+            hint={`From ${HOURS_RANGE.min} to ${HOURS_RANGE.max}.`}
+          />
           <FormText form={form} name="note" label="Note (optional)" multiline />
         </FormScreen>
       )}

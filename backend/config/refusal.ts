@@ -19,6 +19,7 @@ export function invalid(fields: FieldErrors): Refusal {
 export const unauthorized = (message: string): Refusal => new Refusal(401, message);
 export const forbidden = (message: string): Refusal => new Refusal(403, message);
 export const notFound = (noun: string): Refusal => new Refusal(404, `We could not find that ${noun}`);
+export const noSuchAddress = (): Refusal => new Refusal(404, 'There is nothing at this address');
 export const conflict = (message: string): Refusal => new Refusal(409, message);
 export const tooMany = (message: string): Refusal => new Refusal(429, message);
 

@@ -79,10 +79,13 @@ export function readSettings(env: Record<string, string | undefined>): Settings 
   throw new Refusal(400, ['These settings need mending:', ...Object.values(checked.fields)].join('\n  '));
 }
 
+export function isLoopback(url: string): boolean {
+  return ['127.0.0.1', 'localhost', '[::1]'].includes(new URL(url).hostname);
+}
+
 /** Whether gifts move real money. Any address not known to be a sandbox or a local stand-in is taken to. */
 export function paymentsAreLive(settings: Settings): boolean {
   if (!settings.PAYPAL_BASE_URL) return false;
-  const { hostname } = new URL(settings.PAYPAL_BASE_URL);
-  if (hostname.endsWith('.sandbox.paypal.com')) return false;
-  return isProduction(settings) || !['127.0.0.1', 'localhost', '[::1]'].includes(hostname);
+  if (new URL(settings.PAYPAL_BASE_URL).hostname.endsWith('.sandbox.paypal.com')) return false;
+  return isProduction(settings) || !isLoopback(settings.PAYPAL_BASE_URL);
 }

@@ -1,7 +1,8 @@
 import { schedule } from 'node-cron';
 import { announceCampaigns } from '../controllers/campaigns/announceCampaigns';
+import { dropOldGiftsFromScores } from '../controllers/donations/dropOldGifts';
 import { sweepDonations } from '../controllers/donations/sweep';
-import { deleteOutdatedRows, dropOldGiftsFromScores } from '../controllers/housekeeping';
+import { deleteOutdatedRows } from '../controllers/housekeeping';
 import { deleteUnusedImages } from '../controllers/images';
 import { sendNotices } from '../controllers/sendNotices';
 import { syncTaxFilingsIfDue } from '../controllers/taxSync';

@@ -1,6 +1,6 @@
 import type { RefusalBody } from '@goodround/contract';
 import type { ErrorRequestHandler } from 'express';
-import { conflict, invalid, Refusal } from '../config/refusal';
+import { conflict, invalid, noSuchAddress, Refusal } from '../config/refusal';
 import { contextOf } from './guards';
 
 export const MAX_BODY_KB = 256;
@@ -22,10 +22,9 @@ function refusalFor(error: Thrown): Refusal {
     return new Refusal(413, `The body must be at most ${MAX_BODY_KB} KB`);
   // Express and its parsers mark a malformed request so. An outside service's status is not the caller's fault.
   if (error.status && error.status < 500 && !('isAxiosError' in error)) {
-    return new Refusal(
-      error.status,
-      error.status === 404 ? 'There is nothing at this address' : 'That request could not be read',
-    );
+    return error.status === 404
+      ? noSuchAddress()
+      : new Refusal(error.status, 'That request could not be read');
   }
   if (error.code === FOREIGN_KEY_VIOLATION) return conflict('Something that this needs was just deleted');
   if (DATABASE_DOWN_CODE.test(error.code ?? '') || DATABASE_DOWN_MESSAGE.test(error.message)) {

@@ -43,7 +43,7 @@ export function currentRoles(db: Db, campaignId: string): Promise<Row<'roles'>[]
     .execute();
 }
 
-type RoleFacts = Omit<Row<'roles'>, 'position' | 'removed'>;
+export type RoleFacts = Omit<Row<'roles'>, 'position' | 'removed'>;
 
 /** A virtual role's location is its way in, so only the organizer and approved volunteers get it. */
 export function toRole(role: RoleFacts, viewerIsAdmitted: boolean): VolunteerRole {

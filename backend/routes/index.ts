@@ -1,5 +1,5 @@
 import express, { Router, type Express, type RequestHandler } from 'express';
-import { Refusal } from '../config/refusal';
+import { noSuchAddress } from '../config/refusal';
 import { answerErrors, MAX_BODY_KB } from '../middlewares/errors';
 import { limitByAddress } from '../middlewares/rateLimit';
 import { apiHeaders, securityHeaders } from '../middlewares/securityHeaders';
@@ -38,7 +38,7 @@ export const apiRoutes = Router().use(
 );
 
 const noSuchRoute: RequestHandler = () => {
-  throw new Refusal(404, 'There is nothing at this address');
+  throw noSuchAddress();
 };
 
 export function createApp(context: Context, demoRoutes?: Router): Express {

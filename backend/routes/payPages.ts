@@ -1,10 +1,11 @@
 import { APP_SCHEME, isId, linkPath } from '@goodround/contract';
 import { Router, type Request, type RequestHandler } from 'express';
 import { notFound } from '../config/refusal';
-import { payPagePath } from '../controllers/donations/readDonations';
-import { readGift, settleDonation, type News } from '../controllers/donations/settle';
+import { settleDonation, type News } from '../controllers/donations/settle';
 import { contextOf } from '../middlewares/guards';
+import { readGift } from '../models/donations';
 import type { Row } from '../models/tables';
+import { payPagePath } from '../services/payLinks';
 import { WALLET_SCRIPT_PATH, walletHeaders, walletPage } from './wallet/walletPage';
 
 // A browser sheet holds no session, so the donation's unguessable id is all that these pages ask for.

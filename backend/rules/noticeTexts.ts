@@ -1,7 +1,7 @@
 import {
-  describeCap,
+  countOf,
   describeDiscount,
-  formatDay,
+  describeTerms,
   formatSpan,
   linkPath,
   type CouponOffer,
@@ -46,7 +46,7 @@ export const pledgeReported = (shift: Shift, volunteer: string, hours: number): 
   toOrganizer(
     'Hours reported',
     shift.campaign,
-    `${volunteer} reported ${hours} ${hours === 1 ? 'hour' : 'hours'}: ${describeShift(shift)}.`,
+    `${volunteer} reported ${countOf(hours, 'hour')}: ${describeShift(shift)}.`,
   );
 
 export const pledgeConfirmed = (shift: Shift): Notice =>
@@ -86,7 +86,7 @@ export const sponsorshipDeclined = (campaign: Titled, offer: CouponOffer, reason
 
 export const couponIssued = (offer: CouponOffer, code: string): Notice => ({
   subject: `You earned a coupon from ${offer.sponsorName}`,
-  body: `${describeOffer(offer)}\nCode: ${code}\nGood through ${formatDay(offer.expiresAt)}. ${describeCap(offer)}.`,
+  body: `${describeOffer(offer)}\nCode: ${code}\n${describeTerms(offer)}`,
   path: activityPath('coupons'),
 });
 

@@ -1,12 +1,13 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { IMAGE_SIDE } from '@goodround/contract';
 import { invalid } from '../config/refusal';
 import { imageFileName, type ImageSize } from './imageLinks';
 
 const MAX_MEGAPIXELS = 64;
 const MAX_SIDE = 16_000;
 const SIZES = {
-  full: { width: 1600, height: 1600, fit: 'inside' },
+  full: { width: IMAGE_SIDE, height: IMAGE_SIDE, fit: 'inside' },
   small: { width: 168, height: 168, fit: 'cover' },
 } as const;
 const SIZE_NAMES = Object.keys(SIZES) as ImageSize[];

@@ -1,6 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DISCOVER_KINDS, EARTH_RADIUS_MILES, toRadians, WIDEN_STEPS } from '@goodround/contract';
+import {
+  DISCOVER_KINDS,
+  EARTH_RADIUS_MILES,
+  MAX_RADIUS_MILES,
+  toRadians,
+  WIDEN_STEPS,
+} from '@goodround/contract';
 import fc from 'fast-check';
 import { seededRandom } from '../demo/seededRandom';
 import { relist } from '../models/listings';
@@ -25,7 +31,7 @@ const HUBS = [
 ];
 // Shared scores and shared centres make ties; the rest sit on both sides of the index's layer boundaries.
 const SCORES = [0, 0, 0, 0, 0, 0, 1, 2500, 2500, 2047, 2048, 65_535, 65_536, 2 ** 28, 2 ** 40];
-const RADII = [5, 6, 10, 11, 25, 50, 51, 100, 200];
+const RADII = [5, 6, 10, 11, 25, 50, 51, 100, MAX_RADIUS_MILES];
 
 function travel([lat, lng], miles, bearing) {
   const [phi, arc] = [toRadians(lat), miles / EARTH_RADIUS_MILES];

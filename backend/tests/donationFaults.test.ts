@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
-import { freePort } from '../../scripts/postgresCluster';
+import { freePort } from '../../scripts/freePort';
 import { createLogger } from '../config/logger';
 import { readSettings } from '../config/settings';
 import { seededRandom } from '../demo/seededRandom';

@@ -4,7 +4,7 @@ import { DISCOVER_KINDS } from '@goodround/contract';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { settleDonation } from '../controllers/donations/settle';
-import { dropOldGiftsFromScores } from '../controllers/housekeeping';
+import { dropOldGiftsFromScores } from '../controllers/donations/dropOldGifts';
 import { allItems } from './support/apiClient';
 import {
   approvedOffer,

@@ -1,4 +1,4 @@
-import { isOpen, type Campaign } from '@goodround/contract';
+import { isOver, type Campaign } from '@goodround/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -17,7 +17,7 @@ export function OrganizerActions({
   const navigation = useNavigation();
   const offline = useOffline();
   const publishing = useAction(() => publishCampaign(id));
-  if (state !== 'draft' && !isOpen(state)) return null;
+  if (isOver(state)) return null;
   const closing = raisedCents > 0 ? 'End early' : 'Cancel campaign';
   return (
     <View className="gap-2">

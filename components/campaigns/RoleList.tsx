@@ -1,4 +1,4 @@
-import { isOpen, type Campaign, type VolunteerRole } from '@goodround/contract';
+import { countOf, isOpen, type Campaign, type VolunteerRole } from '@goodround/contract';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -9,7 +9,7 @@ import { openSignedIn } from '@/hooks/signInGate';
 import { useHasPassed } from '@/hooks/useHasPassed';
 import { useOffline } from '@/stores/offline';
 import { useUser } from '@/stores/session';
-import { countOf, describeShift, describeWhere } from '@/utils/labels';
+import { describeShift, describeWhere } from '@/utils/labels';
 
 function describeSlots({ slots, filled }: VolunteerRole): string {
   return filled < slots

@@ -1,3 +1,4 @@
+import { describeTerms } from '@goodround/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { listCoupons } from '@/api/coupons';
@@ -7,7 +8,7 @@ import { ItemRow } from '@/components/ui/ItemRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { StatePill } from '@/components/ui/StatePill';
 import { usePagedList } from '@/hooks/usePagedList';
-import { describeDeal, describeTerms } from './OfferCard';
+import { describeDeal } from './OfferCard';
 
 export function CouponsTab(): ReactElement {
   const navigation = useNavigation();

@@ -1,8 +1,7 @@
 import {
-  describeCap,
   describeDiscount,
+  describeTerms,
   formatCentsShort,
-  formatDay,
   GIFT_RANGE,
   raisesMoney,
   type CampaignType,
@@ -21,10 +20,6 @@ export function describeEarning({ minDonationCents }: CouponOffer, type: Campaig
 
 export function describeDeal(offer: CouponOffer): string {
   return `${describeDiscount(offer)} at ${offer.sponsorName}`;
-}
-
-export function describeTerms(offer: CouponOffer): string {
-  return `Good through ${formatDay(offer.expiresAt)}. ${describeCap(offer)}.`;
 }
 
 interface OfferCardProps {

@@ -1,13 +1,5 @@
-import {
-  FIXED_DISCOUNT_RANGE,
-  MIN_DONATION_RANGE,
-  offerTermsSchema,
-  percentField,
-  typedDollarsField,
-  type Campaign,
-} from '@goodround/contract';
+import { offerTermsSchema, typedDollarsField, type Campaign } from '@goodround/contract';
 import { useNavigation } from '@react-navigation/native';
-import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { offerCoupon } from '@/api/sponsorships';
@@ -23,18 +15,7 @@ const KINDS = [
   { value: 'fixed', label: 'Dollars off' },
 ];
 
-// The API's terms, with dollars where it takes cents.
-const schema = offerTermsSchema
-  .fork('minDonationCents', () =>
-    typedDollarsField('Minimum donation', MIN_DONATION_RANGE).empty('').default(0),
-  )
-  .fork('value', () =>
-    Joi.when('kind', {
-      is: 'percent',
-      then: percentField.required(),
-      otherwise: typedDollarsField('Amount off', FIXED_DISCOUNT_RANGE).required(),
-    }),
-  );
+const schema = offerTermsSchema(typedDollarsField);
 
 export function OfferForm({ campaign }: { campaign: Campaign }): ReactElement {
   const navigation = useNavigation<ScreenProps<'OfferCoupon'>['navigation']>();
@@ -52,7 +33,7 @@ export function OfferForm({ campaign }: { campaign: Campaign }): ReactElement {
     toInput: (values) => ({
       ...values,
       value: values.kind === 'percent' ? values.value.replace('%', '') : values.value,
-      maxRedemptions: values.maxRedemptions.replace(/,(?=\d{3})/g, ''),
+      minDonationCents: values.minDonationCents.trim() || '0',
     }),
     fieldOf: (path) => path.replace('offer.', ''),
     save: (offer) => sendOnce(offer, (key) => offerCoupon({ campaignId: campaign.id, offer }, key)),

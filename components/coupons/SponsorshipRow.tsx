@@ -1,9 +1,9 @@
-import { formatCentsShort, type Sponsorship } from '@goodround/contract';
+import { describeTerms, formatCentsShort, type Sponsorship } from '@goodround/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { Aside } from '@/components/ui/Prose';
 import { StatePill } from '@/components/ui/StatePill';
-import { describeDeal, describeTerms } from './OfferCard';
+import { describeDeal } from './OfferCard';
 
 interface SponsorshipRowProps {
   sponsorship: Sponsorship;

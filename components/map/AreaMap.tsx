@@ -1,4 +1,4 @@
-import { centerOf, roundPoint, toRadians, type Point } from '@goodround/contract';
+import { centerOf, METERS_PER_MILE, roundPoint, toRadians, type Point } from '@goodround/contract';
 import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
@@ -8,7 +8,6 @@ import { MILES_PER_DEGREE, type MapFrame } from '@/utils/mapFrame';
 import { circleColors, type AreaMapProps } from './mapProps';
 import { MarkerFace, PointFace } from './MarkerFace';
 
-const METERS_PER_MILE = 1609.344;
 const MIDDLE = { x: 0.5, y: 0.5 };
 
 const toLatLng = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng });

@@ -1,4 +1,4 @@
-import { PLEDGE_MOVES, type Pledge, type PledgeState } from '@goodround/contract';
+import { countOf, PLEDGE_MOVES, type Pledge, type PledgeState } from '@goodround/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -10,7 +10,7 @@ import { Aside } from '@/components/ui/Prose';
 import { StatePill } from '@/components/ui/StatePill';
 import { useHasPassed } from '@/hooks/useHasPassed';
 import { useOffline } from '@/stores/offline';
-import { countOf, describeShift, describeWhere } from '@/utils/labels';
+import { describeShift, describeWhere } from '@/utils/labels';
 
 /** Where the pledge stands, in the volunteer's terms. */
 function describeStanding({ state, reportedHours, decisionReason }: Pledge): string {

@@ -1,4 +1,4 @@
-import type { Pledge, PledgeState } from '@goodround/contract';
+import { countOf, type Pledge, type PledgeState } from '@goodround/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { Text } from 'react-native';
 import { listPledgeQueue } from '@/api/pledges';
@@ -6,7 +6,7 @@ import { ItemRow } from '@/components/ui/ItemRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { Paragraph } from '@/components/ui/Prose';
 import { usePagedList } from '@/hooks/usePagedList';
-import { countOf, describeShift } from '@/utils/labels';
+import { describeShift } from '@/utils/labels';
 
 export function volunteerName({ volunteer }: Pledge): string {
   return volunteer ? (volunteer.displayName ?? volunteer.email) : 'A former member';

@@ -1,4 +1,4 @@
-import { MAX_IMAGES } from '@goodround/contract';
+import { MAX_IMAGES, TOO_MANY_IMAGES } from '@goodround/contract';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -32,7 +32,7 @@ export function ImagesField({ urls, onChange, error, onHold }: ImagesFieldProps)
       const picked = await pickImages(room);
       setIsUploading(true);
       onHold('Your pictures are still uploading.');
-      if (picked.length > room) setProblem(`A profile can have at most ${MAX_IMAGES} images`);
+      if (picked.length > room) setProblem(TOO_MANY_IMAGES);
       for (const image of picked.slice(0, room)) {
         added.push((await uploadImage(await toUploadForm(image))).url);
         onChange([...urls, ...added]);

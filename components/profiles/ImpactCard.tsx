@@ -1,4 +1,5 @@
 import {
+  countOf,
   formatCentsShort,
   POINTS_PER_HOUR,
   POINTS_PER_REDEMPTION,
@@ -12,7 +13,7 @@ import {
 import type { ReactElement } from 'react';
 import { FactsCard } from '@/components/ui/FactsCard';
 import { Section } from '@/components/ui/Section';
-import { countOf, formatPoints } from '@/utils/labels';
+import { formatPoints } from '@/utils/labels';
 
 const worth = (part: Partial<Impact>): string => `${formatPoints(toPoints(scoreCents(part)))} pts`;
 

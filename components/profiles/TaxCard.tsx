@@ -1,4 +1,4 @@
-import { formatCentsShort, formatDay, formatTaxId, type Org, type TaxFiling } from '@goodround/contract';
+import { formatCentsShort, formatMonth, formatTaxId, type Org, type TaxFiling } from '@goodround/contract';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { FactsCard, type Fact } from '@/components/ui/FactsCard';
@@ -10,9 +10,12 @@ const dollars = (amount: number | null): string =>
   amount === null ? 'Not reported' : formatCentsShort(amount * 100);
 
 function filingFacts({ taxYear, fiscalYearEnd, totalRevenue, totalExpenses, netAssets }: TaxFiling): Fact[] {
-  const yearEnd = formatDay(`${fiscalYearEnd}-01`).replace(' 1,', '');
   return [
-    { icon: 'calendar-outline', label: 'Filing year', value: `${taxYear} (year ended ${yearEnd})` },
+    {
+      icon: 'calendar-outline',
+      label: 'Filing year',
+      value: `${taxYear} (year ended ${formatMonth(fiscalYearEnd)})`,
+    },
     { icon: 'trending-up-outline', label: 'Revenue', value: dollars(totalRevenue) },
     { icon: 'trending-down-outline', label: 'Expenses', value: dollars(totalExpenses) },
     { icon: 'wallet-outline', label: 'Net assets', value: dollars(netAssets) },

@@ -17,6 +17,7 @@ import {
   timeZoneField,
   typedDollarsField,
   videoLinkField,
+  wholeNumberField,
 } from '@goodround/contract';
 import fc from 'fast-check';
 
@@ -57,6 +58,15 @@ test('every amount reads back from its own spelling', () => {
         parseDollars(formatCents(cents)) === cents && parseDollars(formatCentsShort(cents)) === cents,
     ),
     { seed: 1 },
+  );
+});
+
+test('a whole number may have commas between its thousands, and nowhere else', () => {
+  assert.deepEqual(
+    ['1,000', ' 10,000 ', '25', 25, '1,5', '1,0000', ','].map((typed) =>
+      valueOf(wholeNumberField('Slots', 1, 10_000), typed),
+    ),
+    [1000, 10_000, 25, 25, undefined, undefined, undefined],
   );
 });
 

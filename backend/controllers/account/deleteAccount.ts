@@ -1,4 +1,4 @@
-import { dayHasPassed, WITHDRAWABLE_STATES } from '@goodround/contract';
+import { dayHasPassed, isOver, WITHDRAWABLE_STATES } from '@goodround/contract';
 import { campaignRef, stateOf } from '../../models/campaigns';
 import { relist } from '../../models/listings';
 import { offerRef } from '../../models/offers';
@@ -37,8 +37,7 @@ async function closeOrg(trx: Trx, orgId: string): Promise<void> {
   const campaigns = trx.selectFrom('campaigns').where('orgId', '=', orgId);
   for (const campaign of await campaigns.selectAll().execute()) {
     // A shift can lie after its campaign's end, and has nobody to run it either.
-    const isOver = ['ended', 'cancelled'].includes(stateOf(campaign));
-    await (isOver ? callOffFutureShifts : closeCampaign)(trx, campaign);
+    await (isOver(stateOf(campaign)) ? callOffFutureShifts : closeCampaign)(trx, campaign);
   }
   // The organizer's own words go too, as they often hold an address or a phone number.
   const ids = campaigns.select('id');

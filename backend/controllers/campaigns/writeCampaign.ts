@@ -1,6 +1,12 @@
-import { raisesMoney, type Campaign, type CampaignInput } from '@goodround/contract';
+import {
+  campaignChangesSchema,
+  isOver,
+  raisesMoney,
+  type Campaign,
+  type CampaignInput,
+} from '@goodround/contract';
 import { isPast } from 'date-fns';
-import { conflict, invalid } from '../../config/refusal';
+import { conflict, invalid, validated } from '../../config/refusal';
 import { currentRoles, stateOf } from '../../models/campaigns';
 import { relist } from '../../models/listings';
 import { ownProfile, requireOwner } from '../../models/profiles';
@@ -50,7 +56,7 @@ async function changeCampaign(
     const locked = await lockCampaign(trx, id);
     requireOwner(locked.org, userId);
     const state = stateOf(locked.campaign);
-    if (state === 'ended' || state === 'cancelled') throw conflict(`This campaign is already ${state}`);
+    if (isOver(state)) throw conflict(`This campaign is already ${state}`);
     await change(trx, locked);
     await relist(trx, [locked.org.id]);
   });
@@ -58,9 +64,9 @@ async function changeCampaign(
 }
 
 function checkEdit(campaign: Row<'campaigns'>, changes: Partial<CampaignInput>): void {
-  const endAt = new Date(changes.endAt ?? campaign.endAt);
-  if (endAt <= new Date(changes.startAt ?? campaign.startAt))
-    throw invalid({ endAt: 'End must be after the start' });
+  // One of the two may be sent alone, so they are checked again as they will stand.
+  const { startAt = campaign.startAt.toISOString(), endAt = campaign.endAt.toISOString() } = changes;
+  validated(campaignChangesSchema, { startAt, endAt });
   if (campaign.status !== 'published') return;
   if (isPast(endAt))
     throw invalid({ endAt: 'End must be in the future. To stop now, cancel or end the campaign.' });

@@ -1,5 +1,6 @@
 import type { Donation, DonationInput } from '@goodround/contract';
 import { conflict, invalid, Refusal } from '../../config/refusal';
+import { readGift } from '../../models/donations';
 import { newId, type Row, type Trx } from '../../models/tables';
 import { failGift, lockGift } from '../../rules/giftOutcomes';
 import { giftsClosedReason } from '../../rules/giftsClosedReason';
@@ -7,9 +8,9 @@ import { FAILURES } from '../../rules/giftTexts';
 import { once } from '../../rules/idempotency';
 import { lockCampaign, write } from '../../rules/transaction';
 import type { Context } from '../../services/context';
+import { payPagePath } from '../../services/payLinks';
 import { nextCheck } from './checkSchedule';
-import { payPagePath, toDonations } from './readDonations';
-import { readGift } from './settle';
+import { toDonations } from './readDonations';
 
 async function insertPending(
   { settings }: Context,

@@ -1,15 +1,13 @@
 import type { Donation, Page, PageQuery } from '@goodround/contract';
 import { notFound } from '../../config/refusal';
 import { selectCoupons, toCoupon } from '../../models/coupons';
+import { readGift } from '../../models/donations';
 import { pageOf } from '../../models/paging';
 import type { Row } from '../../models/tables';
 import type { Context } from '../../services/context';
+import { payPagePath } from '../../services/payLinks';
 import { isUnsettled } from './checkSchedule';
-import { readGift, settleDonation } from './settle';
-
-export function payPagePath(id: string, page: 'return' | 'cancel' | 'wallet'): string {
-  return `/pay/${id}/${page}`;
-}
+import { settleDonation } from './settle';
 
 function approveUrlOf(publicUrl: string, gift: Row<'donations'>): string | null {
   if (gift.state !== 'pending' || gift.captureUnsettled || !gift.approveUrl) return null;

@@ -1,6 +1,6 @@
 import { isPast } from 'date-fns';
-import { notFound } from '../../config/refusal';
-import type { Db, Row, Trx } from '../../models/tables';
+import { readGift } from '../../models/donations';
+import type { Row, Trx } from '../../models/tables';
 import {
   failGift,
   lockGift,
@@ -13,6 +13,7 @@ import { giftsClosedReason } from '../../rules/giftsClosedReason';
 import { FAILURES } from '../../rules/giftTexts';
 import { write } from '../../rules/transaction';
 import type { Context } from '../../services/context';
+import { captureIn, wasDeclined, wasPaid } from '../../services/paypal/captures';
 import { centsOf } from '../../services/paypal/money';
 import type { Capture, Order, Refund } from '../../services/paypal/types';
 import { deadlineOf, isUnsettled, nextCheck } from './checkSchedule';
@@ -25,26 +26,12 @@ export interface News {
   refund?: Refund;
 }
 
-export function readGift(db: Db, id: string): Promise<Gift> {
-  return db
-    .selectFrom('donations')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow(() => notFound('donation'));
-}
-
 function change<T>(
   { db }: Context,
   gift: Gift,
   action: (trx: Trx, locked: LockedGift) => Promise<T>,
 ): Promise<T> {
   return write(db, async (trx) => action(trx, await lockGift(trx, gift)));
-}
-
-function captureIn(order: Order | 'gone'): Capture | undefined {
-  const unit = order === 'gone' ? undefined : order.purchase_units?.[0];
-  const capture = unit?.payments?.captures?.at(-1);
-  return capture && { custom_id: unit?.custom_id, ...capture };
 }
 
 /** Why no capture may start now, if there is a reason. */
@@ -92,8 +79,8 @@ async function recordCapture(context: Context, seen: Gift, capture: Capture): Pr
   if (!isExpected) context.log.error({ donationId: seen.id }, 'a capture does not match its donation');
   await change(context, seen, async (trx, locked) => {
     const { gift } = locked;
-    if (['DECLINED', 'FAILED'].includes(capture.status)) return failGift(trx, gift, FAILURES.declined);
-    if (isExpected && ['COMPLETED', 'PARTIALLY_REFUNDED', 'REFUNDED'].includes(capture.status)) {
+    if (wasDeclined(capture)) return failGift(trx, gift, FAILURES.declined);
+    if (isExpected && wasPaid(capture)) {
       return succeedGift(trx, locked, {
         captureId: capture.id,
         feeBasisPoints: context.settings.FEE_BASIS_POINTS,
@@ -129,7 +116,7 @@ async function followOrder(context: Context, gift: Gift, orderId: string, news: 
   // A reversal is not always listed, and its webhook may never come. Only what is left is taken.
   if (capture?.status === 'REFUNDED')
     await recordRefund(context, gift, { id: `rest of ${capture.id}`, amount: capture.amount });
-  const isFruitless = !capture || ['DECLINED', 'FAILED'].includes(capture.status);
+  const isFruitless = !capture || wasDeclined(capture);
   return isFruitless && !isUnsettled(gift);
 }
 
@@ -147,9 +134,9 @@ async function failIfOverdue(context: Context, seen: Gift): Promise<void> {
 export async function settleDonation(context: Context, id: string, news: News = {}): Promise<boolean> {
   const { db, settings, log } = context;
   const before = await readGift(db, id);
-  let [wasAsked, isOver] = [true, !before.orderId && !isUnsettled(before)];
+  let [wasAsked, isClosed] = [true, !before.orderId && !isUnsettled(before)];
   try {
-    if (before.orderId) isOver = await followOrder(context, before, before.orderId, news);
+    if (before.orderId) isClosed = await followOrder(context, before, before.orderId, news);
     if (news.refund) await recordRefund(context, before, news.refund);
   } catch (err) {
     wasAsked = false;
@@ -157,7 +144,7 @@ export async function settleDonation(context: Context, id: string, news: News = 
   }
   await failIfOverdue(context, before);
   const after = await readGift(db, id);
-  const checkAt = isOver && after.state === before.state ? null : nextCheck(settings, after);
+  const checkAt = isClosed && after.state === before.state ? null : nextCheck(settings, after);
   await db.updateTable('donations').set({ checkAt }).where('id', '=', id).execute();
   return wasAsked;
 }

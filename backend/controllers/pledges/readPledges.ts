@@ -8,14 +8,14 @@ import {
 } from '@goodround/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import { notFound } from '../../config/refusal';
-import { campaignRef, toRole } from '../../models/campaigns';
+import { campaignRef, toRole, type RoleFacts } from '../../models/campaigns';
 import { pageOf } from '../../models/paging';
 import { ownProfile } from '../../models/profiles';
 import type { Db, Row, Tables } from '../../models/tables';
 import type { Context } from '../../services/context';
 
 type PledgeRow = Row<'pledges'> &
-  Omit<Row<'roles'>, 'position' | 'removed'> & {
+  RoleFacts & {
     campaign: CampaignRef;
     organizerId: string | null;
     displayName: string | null;

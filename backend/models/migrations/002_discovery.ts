@@ -1,11 +1,13 @@
-import { EARTH_RADIUS_MILES, MAX_RADIUS_MILES } from '@goodround/contract';
 import { sql, type Kysely } from 'kysely';
 import { runScript } from './runScript';
 
 // docs/discovery.md explains the design. A function's body holds semicolons, so each is sent on its own.
 
+// A migration must stay as it ran, so it has its own figures. The index's tests fail where the contract's differ.
+const EARTH_RADIUS_MILES = 3958.7613;
+
 /** Unscored circles lie in layers 1 to 3, by the first of these radii that is no smaller than theirs. */
-const LAYER_RADII = [10, 50, MAX_RADIUS_MILES];
+const LAYER_RADII = [10, 50, 200];
 /** Scored circles lie in the layer of their score's binary logarithm in cents: from $10 to $2.7 million. */
 const [LOWEST_SCORED_LAYER, HIGHEST_SCORED_LAYER] = [10, 28];
 

@@ -1,8 +1,8 @@
 import { formatCents } from '@goodround/contract';
 import helmet from 'helmet';
 import { paymentsAreLive, type Settings } from '../../config/settings';
-import { payPagePath } from '../../controllers/donations/readDonations';
 import type { Row } from '../../models/tables';
+import { payPagePath } from '../../services/payLinks';
 import { toMoney } from '../../services/paypal/money';
 import { html, page } from '../html';
 

@@ -1,4 +1,5 @@
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { isLoopback } from '../../config/settings';
 
 export interface PayPalAccount {
   baseUrl: string;
@@ -21,12 +22,11 @@ export function createTransport({
   clientId,
   clientSecret,
 }: PayPalAccount): (request: AxiosRequestConfig) => Promise<AxiosResponse> {
-  const isLocal = ['127.0.0.1', 'localhost'].includes(new URL(baseUrl).hostname);
   const http = axios.create({
     baseURL: baseUrl,
     timeout: TIMEOUT_MS,
     maxRedirects: 0,
-    ...(isLocal && { proxy: false }),
+    ...(isLoopback(baseUrl) && { proxy: false }),
   });
   let token: Token | undefined;
   let fetching: Promise<Token> | undefined;

@@ -1,7 +1,7 @@
 import {
+  countOf,
   formatMiles,
   liesInside,
-  withCommas,
   type Area,
   type Coverage,
   type Place,
@@ -73,11 +73,10 @@ function warningFor(area: Area, index: number, areas: Area[]): string | undefine
 const listFormat = new Intl.ListFormat('en');
 
 function summarize(zipCount: number, largest: NamedPlace[], missed: Missed[]): string {
-  const zipWords = `${withCommas(zipCount)} ZIP ${zipCount === 1 ? 'code' : 'codes'}`;
   const including =
     largest.length > 0 ? `, including ${listFormat.format(largest.map(({ name }) => name))}` : '';
   const misses = missed.map(({ town, milesOutside }) => `${town.name} (by ${formatMiles(milesOutside)})`);
-  return `Reaches ${zipWords}${including}.${misses.length > 0 ? ` Just misses ${listFormat.format(misses)}.` : ''}`;
+  return `Reaches ${countOf(zipCount, 'ZIP code')}${including}.${misses.length > 0 ? ` Just misses ${listFormat.format(misses)}.` : ''}`;
 }
 
 export function coverageOf(areas: Area[]): Coverage {

@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { firstAtOrAfter } from './firstAtOrAfter';
 import { keysOf } from './spelling';
 import { counties, towns, zips, type NamedPlace, type ZipPoint } from './table';
 
@@ -27,16 +28,6 @@ function letterSetOf(key: string): number {
   let letters = 0;
   for (let at = 0; at < key.length; at++) letters |= 1 << key.charCodeAt(at);
   return letters;
-}
-
-function firstAtOrAfter(sorted: string[], text: string): number {
-  let [low, high] = [0, sorted.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (sorted[middle]! < text) low = middle + 1;
-    else high = middle;
-  }
-  return low;
 }
 
 function placesBetween(

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { after, test } from 'node:test';
 import { Ajv } from 'ajv';
-import { freePort } from '../../../scripts/postgresCluster';
+import { freePort } from '../../../scripts/freePort';
 import { eventually } from '../support/apiClient';
 import { newOrganizer, publishCampaign, signUp } from '../support/builders';
 import { give } from '../support/gifts';
