@@ -20,7 +20,7 @@ export interface Action<Input> {
 /** Changes something on the server, then refreshes what is on screen. */
 export function useAction<Input = void, Result = unknown>(
   act: (input: Input) => Promise<Result>,
-  onDone?: (result: Result, input: Input) => void,
+  onDone?: (result: Result) => void,
 ): Action<Input> {
   const running = useRef(false);
   const { mutate, isPending, variables, error, reset } = useMutation({
@@ -31,8 +31,8 @@ export function useAction<Input = void, Result = unknown>(
         running.current = false;
       }
     },
-    onSuccess(result, input) {
-      onDone?.(result, input);
+    onSuccess(result) {
+      onDone?.(result);
       return refreshQueries();
     },
     // A refusal often means that the screen was out of date.

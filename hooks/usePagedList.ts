@@ -26,7 +26,7 @@ interface Options<T> {
 
 const ownId = (item: unknown): string => (item as { id: string }).id;
 
-type LoadPage<T> = (cursor: string | undefined, signal: AbortSignal) => Promise<Page<T>>;
+export type LoadPage<T> = (cursor: string | undefined, signal: AbortSignal) => Promise<Page<T>>;
 type PagedQuery<T> = UseInfiniteQueryOptions<Page<T>, Error, InfiniteData<Page<T>>, QueryKey, string | null>;
 
 export function pagedQuery<T>(queryKey: QueryKey, loadPage: LoadPage<T>): PagedQuery<T> {

@@ -2,9 +2,9 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { pushService } from '@/api/pushService';
-import { refreshQueries } from '@/api/queryCache';
 import { useOffline } from '@/stores/offline';
 import { useSession } from '@/stores/session';
+import { catchUp } from './ownLists';
 
 /** Registers a signed-in phone, and refreshes what is on screen when a push says that something changed. */
 export function usePush(): void {
@@ -16,5 +16,5 @@ export function usePush(): void {
     // A failure leaves the token unset, so the next start or reconnection tries again.
     if (needsToken && !offline) pushService.register(`local-${randomUUID()}`).catch(() => undefined);
   }, [needsToken, offline]);
-  useEffect(() => pushService.onReceive(() => void refreshQueries()), []);
+  useEffect(() => pushService.onReceive(catchUp), []);
 }

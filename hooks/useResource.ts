@@ -1,17 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type QueryKey, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 
-export type ResourceOptions<T> = Omit<UseQueryOptions<T>, 'queryKey' | 'queryFn'>;
+type ResourceOptions<T> = Omit<UseQueryOptions<T>, 'queryKey' | 'queryFn'>;
 
 /** Shows the last answer at once, and loads it anew whenever its screen comes into view. */
 export function useResource<T>(
   queryKey: QueryKey,
-  load: (signal: AbortSignal) => Promise<T>,
+  load: () => Promise<T>,
   options?: ResourceOptions<T>,
 ): UseQueryResult<T> {
   return useQuery({
     queryKey,
-    queryFn: ({ signal }) => load(signal),
+    queryFn: load,
     subscribed: useIsFocused(),
     ...options,
   });

@@ -1,15 +1,15 @@
 import { StackActions } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { focusManager, useIsRestoring, useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { refreshUser } from '@/api/account';
-import { forgetQueries, queryClient, refreshQueries } from '@/api/queryCache';
+import { forgetQueries, refreshQueries } from '@/api/queryCache';
+import { useOffline } from '@/stores/offline';
 import { usePendingSignIn } from '@/stores/pendingSignIn';
 import { forgetPlaces } from '@/stores/places';
 import { useSession } from '@/stores/session';
 import { navigationRef, openRoutes } from '@/utils/navigationRef';
-import { OWN_LISTS } from './resources';
+import { loadOwnLists } from './ownLists';
 import { isSigningIn, openSignIn } from './signInGate';
-import { pagedQuery } from './usePagedList';
 
 /** Picks up a sign-in that a restart cut short, unless a link has asked for another screen. */
 function resumeSignIn(): void {
@@ -25,7 +25,10 @@ export function useSessionUpkeep(navigatorReady: boolean): void {
   const userId = useSession((session) => session.user?.id);
   const expired = useSession((session) => session.expired);
 
-  const { dataUpdatedAt: userRefreshedAt } = useQuery({
+  const canLoad = !useOffline() && Boolean(token) && !expired;
+  const isRestoring = useIsRestoring();
+
+  useQuery({
     queryKey: ['me'],
     queryFn: ({ signal }) => refreshUser(signal),
     enabled: Boolean(token) && !expired,
@@ -44,12 +47,11 @@ export function useSessionUpkeep(navigatorReady: boolean): void {
     if (!token && openRoutes().length > 1) navigationRef.dispatch(StackActions.popToTop());
   }, [token, userId]);
 
-  // Loaded ahead of need whenever the user is, so that a coupon is there at a till with no signal.
   useEffect(() => {
-    if (!userRefreshedAt) return;
-    for (const [name, list] of Object.entries(OWN_LISTS))
-      void queryClient.prefetchInfiniteQuery(pagedQuery<unknown>(['me', name], list));
-  }, [userRefreshedAt]);
+    if (!canLoad || isRestoring) return;
+    loadOwnLists();
+    return focusManager.subscribe((isInFront) => isInFront && loadOwnLists());
+  }, [token, canLoad, isRestoring]);
 
   useEffect(() => {
     if (navigatorReady) resumeSignIn();

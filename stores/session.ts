@@ -1,4 +1,4 @@
-import type { SignedIn, User } from '@goodround/contract';
+import type { ProfileKind, SignedIn, User } from '@goodround/contract';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { secureStorage } from '@/utils/secureStorage';
@@ -36,4 +36,8 @@ export function updateUser(user: User): void {
 /** Null for a guest. */
 export function useUser(): User | null {
   return useSession((session) => session.user);
+}
+
+export function useOwnProfileId(kind: ProfileKind): string | undefined {
+  return useUser()?.[`${kind}Id`] ?? undefined;
 }

@@ -14,7 +14,7 @@ import {
 } from '@goodround/contract';
 import { addDays } from 'date-fns/addDays';
 import type { AreaDraft } from './areaDrafts';
-import { deviceTimeZone } from './labels';
+import { deviceTimeZone } from './deviceTimeZone';
 
 /** A wall-clock reading in a form. `was` is the instant that it was read from. */
 export interface TimeDraft extends WallTime {

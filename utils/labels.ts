@@ -1,9 +1,19 @@
 import {
+  describeDiscount,
+  formatCentsShort,
   formatMiles,
   formatSpan,
+  GIFT_RANGE,
+  raisesMoney,
   withCommas,
-  type AreaReach,
+  type Area,
+  type CampaignSummary,
   type CampaignType,
+  type CouponOffer,
+  type DiscoverItem,
+  type Org,
+  type Pledge,
+  type Sponsor,
   type VolunteerRole,
 } from '@goodround/contract';
 
@@ -11,11 +21,8 @@ export function formatPoints(points: number): string {
   return withCommas(points < 1000 ? points : Math.floor(points));
 }
 
-/** Why a result is in the list, or how narrowly circles miss a place. */
-export function describeReach({
-  milesOutside,
-  areaLabel,
-}: Pick<AreaReach, 'milesOutside' | 'areaLabel'>): string {
+/** Why a result is in the list. */
+export function describeReach({ milesOutside, areaLabel }: DiscoverItem): string {
   return milesOutside === 0
     ? `Serves your area · ${areaLabel}`
     : `Area ends ${formatMiles(milesOutside)} away`;
@@ -36,6 +43,29 @@ export const CAMPAIGN_TYPE_LABELS: Record<CampaignType, string> = {
   volunteering: 'Volunteering',
 };
 
-export function deviceTimeZone(): string {
-  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+export function describeEarning({ minDonationCents }: CouponOffer, type: CampaignType): string {
+  if (!raisesMoney(type)) return 'For completing a shift';
+  return minDonationCents > GIFT_RANGE.min
+    ? `For a gift of ${formatCentsShort(minDonationCents)} or more`
+    : 'For any gift';
+}
+
+export function describeDeal(offer: CouponOffer): string {
+  return `${describeDiscount(offer)} at ${offer.sponsorName}`;
+}
+
+export function describeRaised({ raisedCents, goalCents }: CampaignSummary): string {
+  return `${formatCentsShort(raisedCents)} raised${goalCents ? ` of ${formatCentsShort(goalCents)}` : ''}`;
+}
+
+export function volunteerName({ volunteer }: Pledge): string {
+  return volunteer ? (volunteer.displayName ?? volunteer.email) : 'A former member';
+}
+
+export function nameOf(profile: Org | Sponsor): string {
+  return 'name' in profile ? profile.name : profile.businessName;
+}
+
+export function describeArea({ label, radiusMiles }: Area): string {
+  return `${label} · ${radiusMiles} mi radius`;
 }

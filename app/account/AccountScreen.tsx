@@ -1,16 +1,14 @@
-import { formatCentsShort, SIGN_UP_CREDIT_CENTS } from '@goodround/contract';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
+import { ProfileRow } from '@/components/account/ProfileRow';
 import { SignOutRow } from '@/components/account/SignOutRow';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/Screen';
-import { openSignedIn, openSignIn } from '@/hooks/signInGate';
+import { openSignIn } from '@/hooks/signInGate';
 import { useUser } from '@/stores/session';
 import type { TabProps } from '@/types/navigation';
-
-const FREE_WITH_CREDIT = `Free, with a ${formatCentsShort(SIGN_UP_CREDIT_CENTS)} credit toward fees`;
 
 export function AccountScreen({ navigation }: TabProps<'Account'>): ReactElement {
   const user = useUser();
@@ -33,36 +31,8 @@ export function AccountScreen({ navigation }: TabProps<'Account'>): ReactElement
           />
         )}
       </View>
-      {user?.orgId ? (
-        <MenuRow
-          icon="people-outline"
-          label="Nonprofit console"
-          hint="Profile, campaigns and volunteers"
-          onPress={() => navigation.navigate('OrgConsole')}
-        />
-      ) : (
-        <MenuRow
-          icon="people-outline"
-          label="List a nonprofit"
-          hint={FREE_WITH_CREDIT}
-          onPress={() => openSignedIn({ name: 'OrgEditor' })}
-        />
-      )}
-      {user?.sponsorId ? (
-        <MenuRow
-          icon="storefront-outline"
-          label="Sponsor console"
-          hint="Profile, offers and redeeming"
-          onPress={() => navigation.navigate('SponsorConsole')}
-        />
-      ) : (
-        <MenuRow
-          icon="storefront-outline"
-          label="Become a sponsor"
-          hint="Back local causes with coupons"
-          onPress={() => openSignedIn({ name: 'SponsorEditor' })}
-        />
-      )}
+      <ProfileRow kind="org" />
+      <ProfileRow kind="sponsor" />
       {user && (
         <>
           <MenuRow icon="settings-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />

@@ -5,7 +5,7 @@ import { DetailsFields } from '@/components/account/DetailsFields';
 import { NotificationToggles } from '@/components/account/NotificationToggles';
 import { SignOutRow } from '@/components/account/SignOutRow';
 import { Button } from '@/components/ui/Button';
-import { LeaveGuard } from '@/components/ui/FormScreen';
+import { LeaveGuard } from '@/components/ui/LeaveGuard';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';

@@ -1,6 +1,6 @@
 import { LINK_PATHS } from '@goodround/contract';
-import { forSignedIn } from '@/app/navigation/forSignedIn';
 import type { StackScreen } from '@/types/navigation';
+import { forSignedIn } from '@/utils/forSignedIn';
 import { SettingsScreen } from './SettingsScreen';
 import { SignInLinkScreen } from './SignInLinkScreen';
 import { SignInScreen } from './SignInScreen';

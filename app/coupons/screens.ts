@@ -1,4 +1,4 @@
-import { forSignedIn } from '@/app/navigation/forSignedIn';
+import { forSignedIn } from '@/utils/forSignedIn';
 import { CouponScreen } from './CouponScreen';
 import { OfferCouponScreen } from './OfferCouponScreen';
 import { RedeemScreen } from './RedeemScreen';

@@ -10,7 +10,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Aside } from '@/components/ui/Prose';
 import { usePagedList } from '@/hooks/usePagedList';
 import type { ScreenProps } from '@/types/navigation';
-import { deviceTimeZone } from '@/utils/labels';
+import { deviceTimeZone } from '@/utils/deviceTimeZone';
 
 export function LedgerScreen({ route }: ScreenProps<'Ledger'>): ReactElement {
   const kind = route.params.kind === 'sponsor' ? 'sponsor' : 'org';

@@ -1,6 +1,6 @@
 import { LINK_PATHS } from '@goodround/contract';
-import { forSignedIn } from '@/app/navigation/forSignedIn';
 import type { StackScreen } from '@/types/navigation';
+import { forSignedIn } from '@/utils/forSignedIn';
 import { LedgerScreen } from './LedgerScreen';
 import { OrgConsoleScreen } from './OrgConsoleScreen';
 import { OrgEditorScreen } from './OrgEditorScreen';

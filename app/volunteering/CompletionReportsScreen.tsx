@@ -1,9 +1,10 @@
 import { decisionSchema } from '@goodround/contract';
 import type { ReactElement } from 'react';
 import { movePledge } from '@/api/pledges';
-import { QueueList, volunteerName } from '@/components/pledges/QueueList';
+import { QueueList } from '@/components/pledges/QueueList';
 import { DecisionButtons } from '@/components/ui/DecisionButtons';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { volunteerName } from '@/utils/labels';
 
 export function CompletionReportsScreen(): ReactElement {
   return (

@@ -1,16 +1,11 @@
 import { decisionSchema, type Pledge } from '@goodround/contract';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 import { movePledge } from '@/api/pledges';
-import { QueueList, volunteerName } from '@/components/pledges/QueueList';
+import { QueueList } from '@/components/pledges/QueueList';
 import { DecisionButtons } from '@/components/ui/DecisionButtons';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Segments } from '@/components/ui/Segments';
-
-const VIEWS = [
-  { value: 'pending', label: 'Waiting' },
-  { value: 'approved', label: 'Approved' },
-] as const;
+import { QueueSwitch } from '@/components/ui/QueueSwitch';
+import { volunteerName } from '@/utils/labels';
 
 function decision(pledge: Pledge): ReactElement {
   return (
@@ -27,23 +22,20 @@ function decision(pledge: Pledge): ReactElement {
 }
 
 export function PledgeQueueScreen(): ReactElement {
-  const [state, setState] = useState<'pending' | 'approved'>('pending');
-  const isWaiting = state === 'pending';
   return (
-    <>
-      <View className="p-4 pb-2">
-        <Segments label="Which pledges" options={VIEWS} value={state} onChange={setState} />
-      </View>
-      <QueueList
-        state={state}
-        decision={isWaiting ? decision : undefined}
-        empty={
-          <EmptyState
-            icon="hand-left-outline"
-            title={isWaiting ? 'No pledges are waiting' : 'Nobody is approved for a shift'}
-          />
-        }
-      />
-    </>
+    <QueueSwitch label="Which pledges">
+      {(isWaiting) => (
+        <QueueList
+          state={isWaiting ? 'pending' : 'approved'}
+          decision={isWaiting ? decision : undefined}
+          empty={
+            <EmptyState
+              icon="hand-left-outline"
+              title={isWaiting ? 'No pledges are waiting' : 'Nobody is approved for a shift'}
+            />
+          }
+        />
+      )}
+    </QueueSwitch>
   );
 }

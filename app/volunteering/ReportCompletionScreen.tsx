@@ -1,12 +1,11 @@
 import { completionReportSchema, HOURS_RANGE } from '@goodround/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { getPledge, movePledge } from '@/api/pledges';
 import { FormText } from '@/components/ui/FormFields';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Loader } from '@/components/ui/Loader';
 import { Notice } from '@/components/ui/Notice';
-import { Aside, Title } from '@/components/ui/Prose';
+import { Subject } from '@/components/ui/Prose';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useResource } from '@/hooks/useResource';
 import type { ScreenProps } from '@/types/navigation';
@@ -25,10 +24,10 @@ export function ReportCompletionScreen({ navigation, route }: ScreenProps<'Repor
     <Loader query={query}>
       {({ role, campaign, decisionReason }) => (
         <FormScreen form={form} submitLabel="Submit report">
-          <View className="gap-1">
-            <Title>{role.title}</Title>
-            <Aside>{`${campaign.title}\n${describeShift(role, campaign.timeZone)}`}</Aside>
-          </View>
+          <Subject
+            title={role.title}
+            aside={`${campaign.title}\n${describeShift(role, campaign.timeZone)}`}
+          />
           <Notice tone="caution" message={decisionReason && `The organizer wrote: ${decisionReason}`} />
           <FormText
             form={form}

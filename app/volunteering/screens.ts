@@ -1,4 +1,4 @@
-import { forSignedIn } from '@/app/navigation/forSignedIn';
+import { forSignedIn } from '@/utils/forSignedIn';
 import { CompletionReportsScreen } from './CompletionReportsScreen';
 import { PledgeQueueScreen } from './PledgeQueueScreen';
 import { PledgeScreen } from './PledgeScreen';

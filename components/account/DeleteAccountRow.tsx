@@ -41,7 +41,6 @@ export function DeleteAccountRow({ user }: { user: User }): ReactElement {
         disabled={offline}
       />
       <ConfirmSheet
-        danger
         visible={asking}
         title="Delete your account?"
         message="This cannot be undone."

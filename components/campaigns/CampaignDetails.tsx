@@ -2,7 +2,7 @@ import { formatSpan, isOpen, raisesMoney, type Campaign } from '@goodround/contr
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Pressable, Text, View } from 'react-native';
-import { describeEarning, OfferCard } from '@/components/coupons/OfferCard';
+import { OfferCard } from '@/components/coupons/OfferCard';
 import { FavoriteAndShare } from '@/components/favorites/FavoriteAndShare';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
@@ -17,8 +17,8 @@ import { StatePill } from '@/components/ui/StatePill';
 import { openSignedIn } from '@/hooks/signInGate';
 import { useOffline } from '@/stores/offline';
 import { useUser } from '@/stores/session';
-import { CAMPAIGN_TYPE_LABELS } from '@/utils/labels';
-import { CAMPAIGN_ICONS, describeRaised } from './CampaignRow';
+import { CAMPAIGN_TYPE_LABELS, describeArea, describeEarning, describeRaised } from '@/utils/labels';
+import { CAMPAIGN_ICONS } from './CampaignRow';
 import { OrganizerActions } from './OrganizerActions';
 import { RoleList } from './RoleList';
 
@@ -106,7 +106,7 @@ export function CampaignDetails({ campaign }: { campaign: Campaign }): ReactElem
           {
             icon: 'location-outline',
             label: 'Area',
-            value: `${campaign.area.label} · ${campaign.area.radiusMiles} mi radius`,
+            value: describeArea(campaign.area),
           },
         ]}
       />

@@ -1,26 +1,17 @@
-import {
-  formatCentsShort,
-  formatDate,
-  raisesMoney,
-  type CampaignSummary,
-  type CampaignType,
-} from '@goodround/contract';
+import { formatDate, raisesMoney, type CampaignSummary, type CampaignType } from '@goodround/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Avatar } from '@/components/ui/Avatar';
 import type { IconName } from '@/components/ui/Icon';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { StatePill } from '@/components/ui/StatePill';
+import { CAMPAIGN_TYPE_LABELS, describeRaised } from '@/utils/labels';
 
 export const CAMPAIGN_ICONS: Record<CampaignType, IconName> = {
   fundraising: 'heart',
   coupon_night: 'pricetag',
   volunteering: 'hand-left',
 };
-
-export function describeRaised({ raisedCents, goalCents }: CampaignSummary): string {
-  return `${formatCentsShort(raisedCents)} raised${goalCents ? ` of ${formatCentsShort(goalCents)}` : ''}`;
-}
 
 export function CampaignRow({ campaign }: { campaign: CampaignSummary }): ReactElement {
   const navigation = useNavigation();
@@ -30,9 +21,9 @@ export function CampaignRow({ campaign }: { campaign: CampaignSummary }): ReactE
   return (
     <ItemRow
       title={title}
-      subtitle={raisesMoney(type) ? describeRaised(campaign) : 'Volunteering'}
+      subtitle={raisesMoney(type) ? describeRaised(campaign) : CAMPAIGN_TYPE_LABELS[type]}
       aside={when}
-      leading={<Avatar name={title} icon={CAMPAIGN_ICONS[type]} shape="square" />}
+      leading={<Avatar name={title} icon={CAMPAIGN_ICONS[type]} kind="campaign" />}
       pills={<StatePill state={state} />}
       onPress={() => navigation.navigate('Campaign', { id })}
     />

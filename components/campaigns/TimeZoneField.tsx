@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
-import { deviceTimeZone } from '@/utils/labels';
+import { deviceTimeZone } from '@/utils/deviceTimeZone';
 
 const ZONES: Record<string, string> = {
   'America/New_York': 'Eastern',

@@ -1,20 +1,19 @@
 import { describeTerms } from '@goodround/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { listCoupons } from '@/api/coupons';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { StatePill } from '@/components/ui/StatePill';
-import { usePagedList } from '@/hooks/usePagedList';
-import { describeDeal } from './OfferCard';
+import { useOwnList } from '@/hooks/ownLists';
+import { describeDeal } from '@/utils/labels';
 
 export function CouponsTab(): ReactElement {
   const navigation = useNavigation();
   return (
     <PagedList
-      list={usePagedList(['me', 'coupons'], listCoupons)}
+      list={useOwnList('coupons')}
       renderItem={({ id, state, offer }) => (
         <ItemRow
           title={describeDeal(offer)}

@@ -1,26 +1,8 @@
-import {
-  describeDiscount,
-  describeTerms,
-  formatCentsShort,
-  GIFT_RANGE,
-  raisesMoney,
-  type CampaignType,
-  type CouponOffer,
-} from '@goodround/contract';
+import { describeTerms, type CouponOffer } from '@goodround/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { Aside, Paragraph } from '@/components/ui/Prose';
-
-export function describeEarning({ minDonationCents }: CouponOffer, type: CampaignType): string {
-  if (!raisesMoney(type)) return 'For completing a shift';
-  return minDonationCents > GIFT_RANGE.min
-    ? `For a gift of ${formatCentsShort(minDonationCents)} or more`
-    : 'For any gift';
-}
-
-export function describeDeal(offer: CouponOffer): string {
-  return `${describeDiscount(offer)} at ${offer.sponsorName}`;
-}
+import { describeDeal } from '@/utils/labels';
 
 interface OfferCardProps {
   offer: CouponOffer;

@@ -1,11 +1,10 @@
 import { offerTermsSchema, typedDollarsField, type Campaign } from '@goodround/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { offerCoupon } from '@/api/sponsorships';
 import { FormChoice, FormDateTime, FormText } from '@/components/ui/FormFields';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { Aside, Title } from '@/components/ui/Prose';
+import { Subject } from '@/components/ui/Prose';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useIdempotencyKey } from '@/hooks/useIdempotencyKey';
 import type { ScreenProps } from '@/types/navigation';
@@ -42,10 +41,10 @@ export function OfferForm({ campaign }: { campaign: Campaign }): ReactElement {
   const isPercent = form.values.kind === 'percent';
   return (
     <FormScreen form={form} submitLabel="Send offer">
-      <View className="gap-1">
-        <Title>{campaign.title}</Title>
-        <Aside>{`${campaign.orgName} approves your offer first. Its terms are then fixed, though you can withdraw it.`}</Aside>
-      </View>
+      <Subject
+        title={campaign.title}
+        aside={`${campaign.orgName} approves your offer first. Its terms are then fixed, though you can withdraw it.`}
+      />
       <FormText form={form} name="text" label="Discount text" placeholder="Any large pizza, dine-in only" />
       <FormChoice form={form} name="kind" label="Kind of discount" options={KINDS} />
       <FormText

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { Aside } from '@/components/ui/Prose';
 import { StatePill } from '@/components/ui/StatePill';
-import { describeDeal } from './OfferCard';
+import { describeDeal } from '@/utils/labels';
 
 interface SponsorshipRowProps {
   sponsorship: Sponsorship;

@@ -1,12 +1,17 @@
-import { formatMiles, type DiscoverItem, type DiscoverKind } from '@goodround/contract';
+import { formatMiles, type DiscoverItem, type DiscoverKind, type TargetType } from '@goodround/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { Avatar } from '@/components/ui/Avatar';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { Pill } from '@/components/ui/Pill';
 import { describeReach, formatPoints } from '@/utils/labels';
+import { DETAIL_SCREENS } from '@/utils/screenNames';
 
-const SCREENS = { nonprofits: 'Org', sponsors: 'Sponsor', campaigns: 'Campaign' } as const;
+const TARGET_OF: Record<DiscoverKind, TargetType> = {
+  nonprofits: 'org',
+  sponsors: 'sponsor',
+  campaigns: 'campaign',
+};
 
 interface ResultRowProps {
   kind: DiscoverKind;
@@ -28,9 +33,7 @@ export const ResultRow = memo(function ResultRow({
     <ItemRow
       title={name}
       subtitle={[item.orgName, reason ?? describeReach(item)].filter(Boolean).join('\n')}
-      leading={
-        <Avatar name={name} imageUrl={item.thumbnailUrl} shape={kind === 'nonprofits' ? 'round' : 'square'} />
-      }
+      leading={<Avatar name={name} imageUrl={item.thumbnailUrl} kind={TARGET_OF[kind]} />}
       figure={impactScore > 0 ? `${formatPoints(impactScore)} pts` : 'New'}
       aside={formatMiles(item.distanceMiles)}
       pills={
@@ -39,7 +42,7 @@ export const ResultRow = memo(function ResultRow({
           {openToVolunteer && <Pill tone="good" label="Volunteer" />}
         </>
       }
-      onPress={() => navigation.navigate(SCREENS[kind], { id })}
+      onPress={() => navigation.navigate(DETAIL_SCREENS[TARGET_OF[kind]], { id })}
     >
       {children}
     </ItemRow>

@@ -2,19 +2,20 @@ import { formatCents, formatCentsShort, GIFT_RANGE, giftQualifies, type Campaign
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { describeEarning, OfferCard } from '@/components/coupons/OfferCard';
+import { OfferCard } from '@/components/coupons/OfferCard';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { FormChoice, FormText } from '@/components/ui/FormFields';
 import { Notice } from '@/components/ui/Notice';
 import { Pill } from '@/components/ui/Pill';
-import { Aside, Title } from '@/components/ui/Prose';
+import { Subject } from '@/components/ui/Prose';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useDonateForm } from '@/hooks/useDonateForm';
 import { useOffline } from '@/stores/offline';
 import type { ScreenProps } from '@/types/navigation';
 import { openCheckout, walletName } from '@/utils/checkout';
+import { describeEarning } from '@/utils/labels';
 
 const SUGGESTED_CENTS = [1000, 2500, 5000, 10_000];
 
@@ -42,10 +43,7 @@ export function DonateForm({ campaign }: { campaign: Campaign }): ReactElement {
         </>
       }
     >
-      <View className="gap-1">
-        <Title>{campaign.title}</Title>
-        <Aside>{`Your gift is paid straight to ${campaign.orgName}.`}</Aside>
-      </View>
+      <Subject title={campaign.title} aside={`Your gift is paid straight to ${campaign.orgName}.`} />
       <View role="radiogroup" aria-label="Suggested amounts" className="flex-row flex-wrap gap-2">
         {SUGGESTED_CENTS.map((suggested) => (
           <Chip

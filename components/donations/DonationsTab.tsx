@@ -1,45 +1,36 @@
-import { formatCents, formatDate } from '@goodround/contract';
+import { formatCents, formatDate, type Donation } from '@goodround/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { listDonations } from '@/api/donations';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { Aside } from '@/components/ui/Prose';
 import { StatePill } from '@/components/ui/StatePill';
-import { usePagedList } from '@/hooks/usePagedList';
+import { useOwnList } from '@/hooks/ownLists';
+
+function DonationRow({ donation }: { donation: Donation }): ReactElement {
+  const navigation = useNavigation();
+  const { id, state, orgName, refundedCents } = donation;
+  const isPartRefunded = state === 'succeeded' && refundedCents > 0;
+  return (
+    <ItemRow
+      title={donation.campaignTitle}
+      subtitle={`${orgName} · ${formatDate(donation.createdAt, donation.timeZone)}`}
+      detail={
+        <Aside>{isPartRefunded ? `${formatCents(refundedCents)} refunded` : donation.failureReason}</Aside>
+      }
+      figure={formatCents(donation.amountCents)}
+      pills={<StatePill state={state} />}
+      onPress={() => navigation.navigate('Donation', { id })}
+    />
+  );
+}
 
 export function DonationsTab(): ReactElement {
-  const navigation = useNavigation();
   return (
     <PagedList
-      list={usePagedList(['me', 'donations'], listDonations)}
-      renderItem={({
-        id,
-        campaignTitle,
-        orgName,
-        amountCents,
-        refundedCents,
-        state,
-        createdAt,
-        timeZone,
-        failureReason,
-      }) => (
-        <ItemRow
-          title={campaignTitle}
-          subtitle={`${orgName} · ${formatDate(createdAt, timeZone)}`}
-          detail={
-            <Aside>
-              {state === 'succeeded' && refundedCents > 0
-                ? `${formatCents(refundedCents)} refunded`
-                : failureReason}
-            </Aside>
-          }
-          figure={formatCents(amountCents)}
-          pills={<StatePill state={state} />}
-          onPress={() => navigation.navigate('Donation', { id })}
-        />
-      )}
+      list={useOwnList('donations')}
+      renderItem={(donation) => <DonationRow donation={donation} />}
       empty={
         <EmptyState
           icon="heart-outline"

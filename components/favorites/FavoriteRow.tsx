@@ -11,9 +11,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { useAction } from '@/hooks/useAction';
 import { useOffline } from '@/stores/offline';
+import { DETAIL_SCREENS } from '@/utils/screenNames';
 import { colors } from '@/utils/theme';
-
-const SCREENS = { org: 'Org', sponsor: 'Sponsor', campaign: 'Campaign' } as const;
 
 function RemoveLabel(): ReactElement {
   return (
@@ -56,11 +55,11 @@ export function FavoriteRow({ favorite }: { favorite: Favorite }): ReactElement 
             title={name}
             subtitle={orgName ?? undefined}
             detail={<FieldError error={removal.error} />}
-            leading={
-              <Avatar name={name} imageUrl={thumbnailUrl} shape={targetType === 'org' ? 'round' : 'square'} />
-            }
+            leading={<Avatar name={name} imageUrl={thumbnailUrl} kind={targetType} />}
             // In a browser, the end of a swipe is also a click.
-            onPress={() => isSwiping.current || navigation.navigate(SCREENS[targetType], { id: targetId })}
+            onPress={() =>
+              isSwiping.current || navigation.navigate(DETAIL_SCREENS[targetType], { id: targetId })
+            }
           />
         </View>
         <IconButton

@@ -26,7 +26,7 @@ export function FavoritesList(): ReactElement {
       renderItem={(favorite, index) => (
         <>
           {grouped?.[index - 1]?.targetType !== favorite.targetType && (
-            <Section flush title={GROUP_TITLES[favorite.targetType]} />
+            <Section title={GROUP_TITLES[favorite.targetType]} className="px-4 pb-1 pt-5" />
           )}
           <FavoriteRow favorite={favorite} />
         </>

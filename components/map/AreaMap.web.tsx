@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { Spinner } from '@/components/ui/Loader';
 import { Notice } from '@/components/ui/Notice';
+import { Spinner } from '@/components/ui/Spinner';
 import type { AreaMapProps } from './mapProps';
 
 // The outlines are most of a megabyte, so they load only when a map is shown.

@@ -8,7 +8,7 @@ import { FormText } from '@/components/ui/FormFields';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import { Aside, Title } from '@/components/ui/Prose';
+import { Aside, Subject } from '@/components/ui/Prose';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import type { ScreenProps } from '@/types/navigation';
 import { describeShift, describeWhere } from '@/utils/labels';
@@ -25,10 +25,7 @@ export function PledgeForm({ campaign, roleId }: { campaign: Campaign; roleId: s
   });
   return (
     <FormScreen form={form} submitLabel="Submit pledge">
-      <View className="gap-1">
-        <Title>{campaign.title}</Title>
-        <Aside>{campaign.orgName}</Aside>
-      </View>
+      <Subject title={campaign.title} aside={campaign.orgName} />
       <Notice
         tone="caution"
         message={

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { listPledges } from '@/api/pledges';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
-import { usePagedList } from '@/hooks/usePagedList';
+import { useOwnList } from '@/hooks/ownLists';
 import { PledgeRow } from './PledgeRow';
 
 export function PledgesTab(): ReactElement {
   return (
     <PagedList
-      list={usePagedList(['me', 'pledges'], listPledges)}
+      list={useOwnList('pledges')}
       renderItem={(pledge) => <PledgeRow pledge={pledge} />}
       empty={
         <EmptyState

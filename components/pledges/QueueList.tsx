@@ -6,11 +6,7 @@ import { ItemRow } from '@/components/ui/ItemRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { Paragraph } from '@/components/ui/Prose';
 import { usePagedList } from '@/hooks/usePagedList';
-import { describeShift } from '@/utils/labels';
-
-export function volunteerName({ volunteer }: Pledge): string {
-  return volunteer ? (volunteer.displayName ?? volunteer.email) : 'A former member';
-}
+import { describeShift, volunteerName } from '@/utils/labels';
 
 function QueueRow({ pledge, children }: { pledge: Pledge; children: ReactNode }): ReactElement {
   const { role, campaign, reportedHours } = pledge;

@@ -9,7 +9,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { useAction } from '@/hooks/useAction';
 import { useOffline } from '@/stores/offline';
-import { EDITORS } from './OwnProfile';
+import { DETAIL_SCREENS, EDITOR_SCREENS } from '@/utils/screenNames';
 import { ProfileHeading } from './ProfileHeading';
 
 interface ConsoleProps {
@@ -67,12 +67,12 @@ export function Console({ kind, profile, notices, children }: ConsoleProps): Rea
       <MenuRow
         icon="create-outline"
         label="Edit profile and areas"
-        onPress={() => navigation.navigate(EDITORS[kind])}
+        onPress={() => navigation.navigate(EDITOR_SCREENS[kind])}
       />
       <MenuRow
         icon="eye-outline"
         label="View profile"
-        onPress={() => navigation.navigate(kind === 'org' ? 'Org' : 'Sponsor', { id: profile.id })}
+        onPress={() => navigation.navigate(DETAIL_SCREENS[kind], { id: profile.id })}
       />
     </Screen>
   );

@@ -6,17 +6,12 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loader } from '@/components/ui/Loader';
 import { useProfile } from '@/hooks/resources';
-import { useUser } from '@/stores/session';
-
-export const EDITORS = { org: 'OrgEditor', sponsor: 'SponsorEditor' } as const;
+import { useOwnProfileId } from '@/stores/session';
+import { EDITOR_SCREENS } from '@/utils/screenNames';
 
 interface OwnProfileProps<Kind extends ProfileKind> {
   kind: Kind;
   children: (profile: ProfileOfKind[Kind]) => ReactNode;
-}
-
-export function useOwnProfileId(kind: ProfileKind): string | undefined {
-  return useUser()?.[`${kind}Id`] ?? undefined;
 }
 
 function Loaded<Kind extends ProfileKind>({
@@ -34,7 +29,10 @@ export function OwnProfile<Kind extends ProfileKind>(props: OwnProfileProps<Kind
   if (id) return <Loaded {...props} id={id} />;
   return (
     <EmptyState icon="people-outline" title={`You have no ${PROFILE_NOUNS[props.kind]} profile yet`}>
-      <Button label="Create one" onPress={() => navigation.navigate(EDITORS[props.kind as ProfileKind])} />
+      <Button
+        label="Create one"
+        onPress={() => navigation.navigate(EDITOR_SCREENS[props.kind as ProfileKind])}
+      />
     </EmptyState>
   );
 }

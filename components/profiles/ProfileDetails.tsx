@@ -7,10 +7,11 @@ import { Paragraph } from '@/components/ui/Prose';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { useProfile } from '@/hooks/resources';
+import { nameOf } from '@/utils/labels';
 import { Gallery } from './Gallery';
 import { ImpactCard } from './ImpactCard';
 import { ProfileCampaigns } from './ProfileCampaigns';
-import { nameOf, ProfileHeading } from './ProfileHeading';
+import { ProfileHeading } from './ProfileHeading';
 import { TaxCard } from './TaxCard';
 import { Video } from './Video';
 

@@ -2,7 +2,7 @@ import type { ProfileKind } from '@goodround/contract';
 import { useState, type ReactElement } from 'react';
 import { FreshLoader } from '@/components/ui/FreshLoader';
 import { useProfile } from '@/hooks/resources';
-import { useOwnProfileId } from './OwnProfile';
+import { useOwnProfileId } from '@/stores/session';
 import { ProfileForm } from './ProfileForm';
 
 function SavedProfileForm({ kind, id }: { kind: ProfileKind; id: string }): ReactElement {

@@ -11,9 +11,8 @@ import { Section } from '@/components/ui/Section';
 import type { Form } from '@/hooks/useCheckedForm';
 import { useProfileForm, type ProfileValues } from '@/hooks/useProfileForm';
 import type { ScreenProps } from '@/types/navigation';
+import { CONSOLE_SCREENS } from '@/utils/screenNames';
 import { ImagesField } from './ImagesField';
-
-const CONSOLES = { org: 'OrgConsole', sponsor: 'SponsorConsole' } as const;
 
 function OrgFields({ form, isVerified }: { form: Form<ProfileValues>; isVerified: boolean }): ReactElement {
   return (
@@ -50,7 +49,7 @@ function OrgFields({ form, isVerified }: { form: Form<ProfileValues>; isVerified
 export function ProfileForm({ kind, profile }: { kind: ProfileKind; profile?: Org | Sponsor }): ReactElement {
   const navigation = useNavigation<ScreenProps<'OrgEditor'>['navigation']>();
   const form = useProfileForm(kind, profile, () =>
-    profile ? navigation.goBack() : navigation.popTo(CONSOLES[kind]),
+    profile ? navigation.goBack() : navigation.popTo(CONSOLE_SCREENS[kind]),
   );
   const { areas, imageUrls, videoUrls } = form.values;
   return (

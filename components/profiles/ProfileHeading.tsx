@@ -4,10 +4,7 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Title } from '@/components/ui/Prose';
 import { StatePill } from '@/components/ui/StatePill';
-
-export function nameOf(profile: Org | Sponsor): string {
-  return 'name' in profile ? profile.name : profile.businessName;
-}
+import { nameOf } from '@/utils/labels';
 
 export function ProfileHeading({
   kind,
@@ -18,12 +15,7 @@ export function ProfileHeading({
 }): ReactElement {
   return (
     <View className="flex-row items-center gap-4">
-      <Avatar
-        name={nameOf(profile)}
-        imageUrl={profile.thumbnailUrl}
-        shape={kind === 'org' ? 'round' : 'square'}
-        size={64}
-      />
+      <Avatar name={nameOf(profile)} imageUrl={profile.thumbnailUrl} kind={kind} size={64} />
       <View className="flex-1 gap-1">
         <Title>{nameOf(profile)}</Title>
         {profile.ownerUserId && <StatePill state={profile.status} />}

@@ -1,3 +1,4 @@
+import type { TargetType } from '@goodround/contract';
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
@@ -11,7 +12,7 @@ interface AvatarProps {
   /** Shown in place of the initials. */
   icon?: IconName;
   /** People and nonprofits are round; sponsors and campaigns are square. */
-  shape?: 'round' | 'square';
+  kind?: TargetType | 'person';
   size?: number;
 }
 
@@ -29,8 +30,9 @@ function gradientOf(name: string): Gradient {
   return AVATAR_GRADIENTS[sum % AVATAR_GRADIENTS.length] ?? AVATAR_GRADIENTS[0];
 }
 
-export function Avatar({ name, imageUrl, icon, shape = 'round', size = 56 }: AvatarProps): ReactElement {
-  const box = { width: size, height: size, borderRadius: size / (shape === 'round' ? 2 : 4) };
+export function Avatar({ name, imageUrl, icon, kind = 'person', size = 56 }: AvatarProps): ReactElement {
+  const isRound = kind === 'person' || kind === 'org';
+  const box = { width: size, height: size, borderRadius: size / (isRound ? 2 : 4) };
   return (
     <View aria-hidden className="overflow-hidden" style={box}>
       {/* The initials lie beneath the picture, and show while it loads or if it cannot. */}

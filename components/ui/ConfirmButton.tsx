@@ -26,7 +26,6 @@ export function ConfirmButton({
     <>
       <Button variant="outline" disabled={offline} {...button} onPress={() => setAsking(true)} />
       <ConfirmSheet
-        danger
         visible={asking}
         title={question}
         message={message}

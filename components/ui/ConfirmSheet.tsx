@@ -8,27 +8,20 @@ interface ConfirmSheetProps extends SheetProps {
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;
-  danger?: boolean;
   busy?: boolean;
-  disabled?: boolean;
   error?: string;
   onConfirm: () => void;
 }
 
+/** Asks before something that cannot be undone. */
 export function ConfirmSheet(props: ConfirmSheetProps): ReactElement {
-  const { visible, title, message, children, error, danger, busy, disabled, onConfirm, onClose } = props;
+  const { visible, title, message, children, error, busy, onConfirm, onClose } = props;
   return (
     <Sheet visible={visible} title={title} onClose={onClose}>
       {message ? <Text className="mb-1 text-base text-muted">{message}</Text> : null}
       {children}
       <Notice tone="danger" message={error} />
-      <Button
-        label={props.confirmLabel}
-        variant={danger ? 'danger' : 'primary'}
-        busy={busy}
-        disabled={disabled}
-        onPress={onConfirm}
-      />
+      <Button label={props.confirmLabel} variant="danger" busy={busy} onPress={onConfirm} />
       <Button label={props.cancelLabel ?? 'Not now'} variant="outline" onPress={onClose} />
     </Sheet>
   );

@@ -2,9 +2,10 @@ import { formatDay, fromWallTime, toWallTime } from '@goodround/contract';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, Pressable, Text } from 'react-native';
+import { deviceTimeZone } from '@/utils/deviceTimeZone';
+import { Button } from './Button';
 import { Field, inputBoxClass, type FieldLabels } from './Field';
 import { Icon } from './Icon';
-import { Button } from './Button';
 import { Sheet } from './Sheet';
 
 export interface DateTimeFieldProps extends FieldLabels {
@@ -12,26 +13,19 @@ export interface DateTimeFieldProps extends FieldLabels {
   /** `YYYY-MM-DD` or `HH:mm`, or empty. */
   value: string;
   onChange: (value: string) => void;
-  disabled?: boolean;
 }
 
 // The value is a wall-clock reading, so the picker works in a zone whose clocks never change.
 const ZONE = 'UTC';
 
 function toDate(mode: DateTimeFieldProps['mode'], value: string): Date {
-  const today = toWallTime(new Date(), Intl.DateTimeFormat().resolvedOptions().timeZone).day;
+  const today = toWallTime(new Date(), deviceTimeZone()).day;
   const reading =
     mode === 'date' ? { day: value || today, time: '12:00' } : { day: today, time: value || '09:00' };
   return new Date(fromWallTime(reading, ZONE));
 }
 
-export function DateTimeField({
-  mode,
-  value,
-  onChange,
-  disabled,
-  ...labels
-}: DateTimeFieldProps): ReactElement {
+export function DateTimeField({ mode, value, onChange, ...labels }: DateTimeFieldProps): ReactElement {
   const [picking, setPicking] = useState<Date>();
   const timeText = (): string =>
     toDate(mode, value).toLocaleTimeString('en-US', { timeZone: ZONE, hour: 'numeric', minute: '2-digit' });
@@ -50,12 +44,11 @@ export function DateTimeField({
         role="button"
         aria-label={labels.label}
         aria-valuetext={shown}
-        disabled={disabled}
         onPress={() => {
           Keyboard.dismiss();
           setPicking(toDate(mode, value));
         }}
-        className={`${inputBoxClass(labels.error)} gap-2 px-3 active:opacity-70 ${disabled ? 'opacity-60' : ''}`}
+        className={`${inputBoxClass(labels.error)} gap-2 px-3 active:opacity-70`}
       >
         <Text className={`flex-1 text-base ${shown ? 'text-ink' : 'text-hint'}`}>{shown || 'Choose'}</Text>
         <Icon name={mode === 'date' ? 'calendar-outline' : 'time-outline'} />

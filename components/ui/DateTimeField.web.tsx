@@ -2,13 +2,7 @@ import type { ReactElement } from 'react';
 import type { DateTimeFieldProps } from './DateTimeField';
 import { Field, inputBoxClass } from './Field';
 
-export function DateTimeField({
-  mode,
-  value,
-  onChange,
-  disabled,
-  ...labels
-}: DateTimeFieldProps): ReactElement {
+export function DateTimeField({ mode, value, onChange, ...labels }: DateTimeFieldProps): ReactElement {
   return (
     <Field {...labels}>
       <input
@@ -16,7 +10,6 @@ export function DateTimeField({
         aria-label={labels.label}
         aria-invalid={Boolean(labels.error)}
         value={value}
-        disabled={disabled}
         onChange={(event) => onChange(event.target.value)}
         className={`${inputBoxClass(labels.error)} w-full min-w-0 px-3 font-sans text-base text-ink`}
       />

@@ -64,7 +64,6 @@ export function DecisionButtons({
         />
       </View>
       <ConfirmSheet
-        danger
         visible={explaining}
         title={`${noLabel} ${subject}`}
         confirmLabel={noLabel}

@@ -10,7 +10,7 @@ export interface Fact {
 
 interface FactsCardProps {
   /** A false entry is left out, so that a fact can be conditional. */
-  facts?: readonly (Fact | false | null | undefined)[];
+  facts?: readonly (Fact | false)[];
   children?: ReactNode;
 }
 

@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
 import { isRefusal, messageOf } from '@/api/apiError';
 import { useOffline } from '@/stores/offline';
-import { colors } from '@/utils/theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
+import { Spinner } from './Spinner';
 
 /** What `useResource` and `usePagedList` both give. */
 export interface Loadable<T> {
@@ -13,14 +12,6 @@ export interface Loadable<T> {
   error: Error | null;
   isFetching: boolean;
   refetch: () => unknown;
-}
-
-export function Spinner(): ReactElement {
-  return (
-    <View className="grow items-center justify-center p-6">
-      <ActivityIndicator aria-label="Loading" size="large" color={colors.accent.DEFAULT} />
-    </View>
-  );
 }
 
 function Unloaded({ query }: { query: Loadable<unknown> }): ReactElement {

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, Platform, RefreshControl, View } from 'react-native';
+import { useBottomInset } from '@/hooks/useBottomInset';
 import type { PagedItems } from '@/hooks/usePagedList';
 import { useOffline } from '@/stores/offline';
 import { colors } from '@/utils/theme';
-import { Loader, Spinner } from './Loader';
-import { useBottomInset } from './useBottomInset';
+import { Loader } from './Loader';
+import { Spinner } from './Spinner';
 
 // A browser lays out a long column of blocks faster than a flex one.
 const STACKED_ROWS = Platform.OS === 'web' ? ({ display: 'block' } as object) : undefined;

@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 import { TONES, type Tone } from '@/utils/theme';
 import { Icon, type IconName } from './Icon';
 
-export interface PillProps {
+interface PillProps {
   label: string;
   tone?: Tone;
   icon?: IconName;

@@ -1,11 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Text } from 'react-native';
+import { Text, View } from 'react-native';
 
 export function Title({ children }: { children: ReactNode }): ReactElement {
   return (
     <Text role="heading" aria-level={2} className="max-w-full text-2xl font-bold text-ink">
       {children}
     </Text>
+  );
+}
+
+/** What a form is about, at its top. */
+export function Subject({ title, aside }: { title: string; aside: string }): ReactElement {
+  return (
+    <View className="gap-1">
+      <Title>{title}</Title>
+      <Aside>{aside}</Aside>
+    </View>
   );
 }
 

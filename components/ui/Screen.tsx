@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useBottomInset } from './useBottomInset';
+import { useBottomInset } from '@/hooks/useBottomInset';
 
-export interface ScreenLayoutProps {
+interface ScreenLayoutProps {
   children: ReactNode;
   /** Stays in view below the scrolling content: the screen's main button. */
   footer?: ReactNode;

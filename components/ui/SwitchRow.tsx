@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, Switch, Text, View } from 'react-native';
 import { colors } from '@/utils/theme';
 
-export interface SwitchRowProps {
+interface SwitchRowProps {
   label: string;
   hint?: string;
   value: boolean;

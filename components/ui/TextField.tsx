@@ -3,7 +3,7 @@ import { Text, TextInput, View, type TextInputProps } from 'react-native';
 import { colors } from '@/utils/theme';
 import { Field, inputBoxClass, type FieldLabels } from './Field';
 
-export interface TextFieldProps extends FieldLabels, TextInputProps {
+export interface TextFieldProps extends FieldLabels, Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   /** Such as `$`. */
   prefix?: string;
 }
@@ -20,14 +20,8 @@ export function TextField({ label, hint, error, className, prefix, ...input }: T
           placeholderTextColor={colors.hint}
           textAlignVertical={input.multiline ? 'top' : 'center'}
           {...input}
-          onFocus={(event) => {
-            setFocused(true);
-            input.onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            input.onBlur?.(event);
-          }}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
           className={`min-w-0 flex-1 px-4 py-3 text-[16px] text-ink web:outline-none ${input.multiline ? 'min-h-28' : 'min-h-12'}`}
         />
       </View>

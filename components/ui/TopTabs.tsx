@@ -1,6 +1,7 @@
 import type { ComponentType, ReactElement } from 'react';
-import { Pressable, Text, useWindowDimensions, View } from 'react-native';
-import { TabView } from 'react-native-tab-view';
+import { Text, useWindowDimensions } from 'react-native';
+import { TabBar, TabView } from 'react-native-tab-view';
+import { colors } from '@/utils/theme';
 
 export interface TopTab<Key extends string> {
   key: Key;
@@ -12,6 +13,15 @@ interface TopTabsProps<Key extends string> {
   tabs: TopTab<Key>[];
   value: Key | undefined;
   onChange: (key: Key) => void;
+}
+
+// The bar's own label grows without limit under large text, and would no longer fit its tab.
+function TabLabel({ labelText, color }: { labelText?: string; color: string }): ReactElement {
+  return (
+    <Text maxFontSizeMultiplier={1.3} className="text-[15px] font-semibold" style={{ color }}>
+      {labelText}
+    </Text>
+  );
 }
 
 /** Every tab loads at once, so that all of them can be read offline. */
@@ -27,25 +37,17 @@ export function TopTabs<Key extends string>({ tabs, value, onChange }: TopTabsPr
       initialLayout={{ width }}
       onIndexChange={(next) => tabs[next] && onChange(tabs[next].key)}
       renderScene={({ route }) => <route.component />}
-      renderTabBar={() => (
-        <View role="tablist" className="flex-row border-b border-line bg-surface">
-          {tabs.map(({ key, title }, position) => (
-            <Pressable
-              key={key}
-              role="tab"
-              aria-selected={position === index}
-              onPress={() => onChange(key)}
-              className={`min-h-12 grow items-center justify-center border-b-[3px] px-1 active:bg-canvas ${position === index ? 'border-accent' : 'border-transparent'}`}
-            >
-              <Text
-                maxFontSizeMultiplier={1.4}
-                className={`text-[15px] font-semibold ${position === index ? 'text-accent' : 'text-muted'}`}
-              >
-                {title}
-              </Text>
-            </Pressable>
-          ))}
-        </View>
+      commonOptions={{ label: TabLabel }}
+      renderTabBar={(bar) => (
+        <TabBar
+          {...bar}
+          activeColor={colors.accent.DEFAULT}
+          inactiveColor={colors.muted}
+          pressOpacity={0.5}
+          indicatorStyle={{ height: 3, backgroundColor: colors.accent.DEFAULT }}
+          tabStyle={{ paddingHorizontal: 0 }}
+          style={{ backgroundColor: colors.surface }}
+        />
       )}
     />
   );
