@@ -75,6 +75,8 @@ export interface Campaign extends CampaignSummary {
   orgVerified: boolean;
   thumbnailUrl: string | null;
   roles: VolunteerRole[];
+  /** The roles to which the viewer has a live pledge. */
+  pledgedRoleIds: string[];
   /** The offers that a gift or a completed pledge can earn now. */
   offers: CouponOffer[];
   /** Why Donate is disabled, or null while gifts are taken. */
@@ -93,6 +95,11 @@ export function isOpen(state: CampaignState): boolean {
 
 export function isOver(state: CampaignState): boolean {
   return state === 'ended' || state === 'cancelled';
+}
+
+/** A shift may lie after its campaign's end, and the organizer can then still call it off by cancelling. */
+export function hasVolunteersToCome(roles: { shiftStart: Date | string; filled: number }[]): boolean {
+  return roles.some(({ shiftStart, filled }) => filled > 0 && new Date(shiftStart) > new Date());
 }
 
 export function raisesMoney(type: CampaignType): boolean {

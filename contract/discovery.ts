@@ -23,7 +23,7 @@ export interface DiscoverItem {
   areaLabel: string;
   areas: Area[];
   thumbnailUrl: string | null;
-  /** A nonprofit with, or a campaign that is, a scheduled or active campaign of that sort. */
+  /** Whether the campaign, or one of the nonprofit's, takes a gift or a pledge at this moment. */
   openToGive: boolean;
   openToVolunteer: boolean;
   /** Null on all but campaigns. */

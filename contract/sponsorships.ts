@@ -94,6 +94,10 @@ export function describeCap(offer: Pick<CouponOffer, 'maxRedemptions' | 'redeeme
   return `First ${first}, ${offer.redeemedCount} used`;
 }
 
+export function isUsedUp(offer: CouponOffer): boolean {
+  return offer.redeemedCount >= offer.maxRedemptions;
+}
+
 export function describeTerms(offer: CouponOffer): string {
   return `Good through ${formatDay(offer.expiresAt)}. ${describeCap(offer)}.`;
 }

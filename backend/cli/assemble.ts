@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { APP_NAME } from '@goodround/contract';
@@ -32,14 +32,16 @@ export async function assemble(
     ? undefined
     : (await import('../demo/standIns')).createStandIns(settings, publicUrl, ownUrl);
   const keepsNothing = settings.DATA_DIR === IN_MEMORY;
+  const uploadsDir = keepsNothing
+    ? mkdtempSync(path.join(tmpdir(), 'uploads-'))
+    : path.resolve(settings.DATA_DIR, 'uploads');
+  mkdirSync(uploadsDir, { recursive: true });
   const stopping = new AbortController();
   const from = settings.MAIL_FROM ?? `${APP_NAME} <no-reply@${new URL(publicUrl).hostname}>`;
   const context: Context = {
     settings,
     publicUrl,
-    uploadsDir: keepsNothing
-      ? mkdtempSync(path.join(tmpdir(), 'uploads-'))
-      : path.resolve(settings.DATA_DIR, 'uploads'),
+    uploadsDir,
     stopping: stopping.signal,
     log,
     db,
@@ -60,7 +62,7 @@ export async function assemble(
       standIns?.paypal?.close();
       context.mailer.close();
       await db.destroy();
-      if (keepsNothing) rmSync(context.uploadsDir, { recursive: true, force: true });
+      if (keepsNothing) rmSync(uploadsDir, { recursive: true, force: true });
     },
   };
 }

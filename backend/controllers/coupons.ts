@@ -1,7 +1,6 @@
-import { formatDate, type Coupon, type Page, type PageQuery } from '@goodround/contract';
+import { formatDate, isUsedUp, type Coupon, type Page, type PageQuery } from '@goodround/contract';
 import { conflict, forbidden, notFound, tooMany } from '../config/refusal';
 import { selectCoupons, toCoupon } from '../models/coupons';
-import { isUsedUp } from '../models/offers';
 import { pageOf } from '../models/paging';
 import type { Db, Trx } from '../models/tables';
 import { once } from '../rules/idempotency';

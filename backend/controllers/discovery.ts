@@ -1,6 +1,7 @@
 import { reachOf, toPoints, type DiscoverItem, type DiscoverQuery, type Page } from '@goodround/contract';
 import { invalid } from '../config/refusal';
 import { BEFORE_ALL, rankedPage, type Rank, type RankedRow } from '../models/rankedPage';
+import { isAwaitingVerification } from '../rules/giftsClosedReason';
 import type { Context } from '../services/context';
 import { imageUrl } from '../services/imageLinks';
 
@@ -20,14 +21,14 @@ function fromCursor(cursor: string): Rank {
 
 /** Who serves a point, by score and then distance. The point is neither stored nor logged. */
 export async function discover(
-  { db, publicUrl }: Context,
+  { db, publicUrl, settings }: Context,
   { cursor, ...query }: DiscoverQuery,
 ): Promise<Page<DiscoverItem>> {
   const after = cursor ? fromCursor(cursor) : BEFORE_ALL;
   const rows = await rankedPage(db, { ...query, after, limit: query.limit + 1 });
   const shown = rows.slice(0, query.limit);
   const items: DiscoverItem[] = [];
-  for (const [, score, , id, name, areas, coverId, openToGive, openToVolunteer, orgName] of shown) {
+  for (const [, score, , id, name, areas, coverId, takesGifts, takesPledges, verified, orgName] of shown) {
     const { matches, distanceMiles, milesOutside, areaLabel } = reachOf(areas, query, query.widen);
     // The index is generous by a hair, so the rule itself has the last word at a circle's edge.
     if (!matches) continue;
@@ -40,8 +41,8 @@ export async function discover(
       areaLabel,
       areas,
       thumbnailUrl: coverId && imageUrl(publicUrl, coverId, 'small'),
-      openToGive: openToGive ?? false,
-      openToVolunteer: openToVolunteer ?? false,
+      openToGive: takesGifts === true && !isAwaitingVerification(settings, { verified }),
+      openToVolunteer: takesPledges === true,
       orgName,
     });
   }

@@ -1,5 +1,6 @@
 import {
   dayHasPassed,
+  formatDate,
   WITHDRAWABLE_STATES,
   type CampaignRef,
   type CouponOffer,
@@ -72,6 +73,13 @@ export async function listSponsorships(
   );
 }
 
+/** Why nobody could earn an offer with that last day, if that is so. */
+function expiryFault(expiresAt: string, { timeZone, startAt }: Row<'campaigns'>): string | undefined {
+  if (dayHasPassed(expiresAt, timeZone)) return 'Expiry date has already passed';
+  if (!dayHasPassed(expiresAt, timeZone, startAt)) return undefined;
+  return `Expiry date is before the campaign starts, on ${formatDate(startAt, timeZone)}`;
+}
+
 async function insertRequest(
   trx: Trx,
   userId: string,
@@ -82,9 +90,8 @@ async function insertRequest(
   if (sponsor.status === 'draft') throw conflict('Publish your sponsor profile first');
   const locked = await lockCampaign(trx, campaignId, sponsor.id);
   requireOpen(locked, 'sponsorships');
-  if (dayHasPassed(offer.expiresAt, locked.campaign.timeZone)) {
-    throw invalid({ 'offer.expiresAt': 'Expiry date has already passed' });
-  }
+  const fault = expiryFault(offer.expiresAt, locked.campaign);
+  if (fault) throw invalid({ 'offer.expiresAt': fault });
   const standing = await trx
     .selectFrom('sponsorships')
     .select('id')
@@ -152,7 +159,8 @@ export function approveSponsorship(context: Context, userId: string, id: string)
     async effects(trx, locked) {
       const { campaign, offer, sponsor } = locked;
       requireOpen(locked, 'sponsorships');
-      if (dayHasPassed(offer.expiresAt, campaign.timeZone)) throw conflict('That offer has expired');
+      const fault = expiryFault(offer.expiresAt, campaign);
+      if (fault) throw conflict(fault);
       await notify(trx, sponsor.ownerUserId, sponsorshipApproved(campaign, offer));
     },
   });

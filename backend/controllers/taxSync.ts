@@ -5,7 +5,7 @@ import { addMinutes, subDays, subHours } from 'date-fns';
 import { conflict } from '../config/refusal';
 import { isProduction } from '../config/settings';
 import type { Db } from '../models/tables';
-import { deleteUnusedExtracts, storeFilings } from '../models/taxFilings';
+import { deleteUnusedExtracts, holdsFilings, storeFilings } from '../models/taxFilings';
 import type { Filing } from '../models/taxTables';
 import type { Context } from '../services/context';
 import { download } from '../services/irs/download';
@@ -59,6 +59,7 @@ async function stage(
     if (batch.push(filing) === BATCH_SIZE) await storeFilings(db, id, batch.splice(0));
     if (++count % 50_000 === 0) report(`${count} filings so far`);
   }
+  if (count === 0 && held && (await holdsFilings(db, held.id))) throw new Error('it has lost all its rows');
   await storeFilings(db, id, batch);
   report(`${count} filings`);
   return id;

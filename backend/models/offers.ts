@@ -1,6 +1,6 @@
-import { dayHasPassed, type CouponOffer } from '@goodround/contract';
-import { sql, type RawBuilder } from 'kysely';
-import type { Db, Row } from './tables';
+import { dayHasPassed, isUsedUp, type CouponOffer } from '@goodround/contract';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import type { Db, Row, Tables } from './tables';
 
 /** Selects, as one value, the offer whose id is in that column of the outer query. */
 export function offerRef(idColumn: string): RawBuilder<CouponOffer> {
@@ -14,10 +14,6 @@ export function offerRef(idColumn: string): RawBuilder<CouponOffer> {
     from sponsorships s join profiles p on p.id = s.sponsor_id
     where s.id = ${sql.ref(idColumn)}
   )`;
-}
-
-export function isUsedUp(offer: CouponOffer): boolean {
-  return offer.redeemedCount >= offer.maxRedemptions;
 }
 
 /** The offers on a campaign that still issue coupons. What is shown before payment is what is then issued. */
@@ -36,5 +32,17 @@ export async function liveOffers(db: Db, campaign: Row<'campaigns'>): Promise<Co
     .filter((offer) => !isUsedUp(offer) && !dayHasPassed(offer.expiresAt, campaign.timeZone));
 }
 
-/** A sponsorship counts as one once approved, and still does if it is withdrawn after issuing coupons. */
-export const isSponsoring = sql<boolean>`(sponsorships.state = 'approved' or sponsorships.issued_count > 0)`;
+/** The ids of the public campaigns that a sponsor has backed: with an approved offer, or one that issued coupons. */
+export function sponsoredCampaigns(
+  db: Db,
+  sponsorId: string,
+): SelectQueryBuilder<Tables, 'sponsorships' | 'profiles', { campaignId: string }> {
+  return db
+    .selectFrom('sponsorships')
+    .innerJoin('profiles', 'profiles.id', 'sponsorships.orgId')
+    .select('campaignId')
+    .distinct()
+    .where('sponsorId', '=', sponsorId)
+    .where('profiles.status', '=', 'published')
+    .where((eb) => eb('state', '=', 'approved').or('issuedCount', '>', 0));
+}

@@ -14,8 +14,9 @@ export type RankedRow = [
   name: string,
   areas: Area[],
   coverImageId: string | null,
-  openToGive: boolean | null,
-  openToVolunteer: boolean | null,
+  takesGifts: boolean | null,
+  takesPledges: boolean | null,
+  verified: boolean,
   orgName: string | null,
 ];
 

@@ -42,6 +42,11 @@ export async function storeFilings(db: Db, extractId: number, filings: Filing[])
       where excluded.period >= tax_filings.period`.execute(db);
 }
 
+export async function holdsFilings(db: Db, extractId: number): Promise<boolean> {
+  const any = db.selectFrom('taxFilings').select('ein').where('extractId', '=', extractId).limit(1);
+  return (await any.executeTakeFirst()) !== undefined;
+}
+
 export async function deleteUnusedExtracts(db: Db): Promise<void> {
   const unused = await db.selectFrom('taxExtracts').select('id').where('inUse', '=', false).execute();
   for (const { id } of unused) {

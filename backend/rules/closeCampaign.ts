@@ -1,9 +1,9 @@
 import { PLEDGE_MOVES } from '@goodround/contract';
-import { min } from 'date-fns';
+import { isFuture, min } from 'date-fns';
+import { currentRoles } from '../models/campaigns';
 import type { Row, Trx } from '../models/tables';
-import { notifyAll } from './notices';
-import { shiftCalledOff } from './noticeTexts';
-import { recountSlots } from './slots';
+import { cancelPledges } from './cancelPledges';
+import { declineWaitingOffers } from './declineWaitingOffers';
 
 async function mayHoldMoney(trx: Trx, campaignId: string): Promise<boolean> {
   const gift = await trx
@@ -17,28 +17,15 @@ async function mayHoldMoney(trx: Trx, campaignId: string): Promise<boolean> {
 }
 
 export async function callOffFutureShifts(trx: Trx, campaign: Row<'campaigns'>): Promise<void> {
-  const roles = await trx
-    .selectFrom('roles')
-    .selectAll()
-    .where('campaignId', '=', campaign.id)
-    .where('shiftStart', '>', new Date())
-    .execute();
-  for (const role of roles) {
-    const standing = trx
-      .selectFrom('pledges')
-      .where('roleId', '=', role.id)
-      .where('state', 'in', PLEDGE_MOVES.cancel.from);
-    await notifyAll(trx, standing.select('userId'), shiftCalledOff({ campaign, role }));
-    await trx
-      .updateTable('pledges')
-      .set({ state: 'cancelled', decisionReason: 'The organizer closed the campaign' })
-      .where('id', 'in', standing.select('id'))
-      .execute();
+  for (const role of await currentRoles(trx, campaign.id)) {
+    if (isFuture(role.shiftStart))
+      await cancelPledges(
+        trx,
+        { campaign, role },
+        PLEDGE_MOVES.cancel.from,
+        'The organizer closed the campaign',
+      );
   }
-  await recountSlots(
-    trx,
-    roles.map((role) => role.id),
-  );
 }
 
 /** Cancels a locked campaign, or ends it now where it has taken money or may yet. The caller relists. */
@@ -49,4 +36,5 @@ export async function closeCampaign(trx: Trx, campaign: Row<'campaigns'>): Promi
     : { status: 'cancelled' as const };
   await trx.updateTable('campaigns').set(ending).where('id', '=', campaign.id).execute();
   await callOffFutureShifts(trx, campaign);
+  await declineWaitingOffers(trx, campaign);
 }

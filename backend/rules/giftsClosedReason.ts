@@ -4,7 +4,7 @@ import { stateOf } from '../models/campaigns';
 import type { Row } from '../models/tables';
 
 /** Anyone can type a real charity's tax ID, so real money goes only where the operator has checked. */
-export function isAwaitingVerification(settings: Settings, org: Row<'profiles'>): boolean {
+export function isAwaitingVerification(settings: Settings, org: { verified: boolean }): boolean {
   return !org.verified && paymentsAreLive(settings);
 }
 

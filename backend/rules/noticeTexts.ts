@@ -55,15 +55,20 @@ export const pledgeConfirmed = (shift: Shift): Notice =>
 export const pledgeDisputed = (shift: Shift, reason: string): Notice =>
   toVolunteer('Hours disputed', shift, `${quote(reason)}\nYou can report your hours again.`);
 
-export const shiftMoved = (shift: Shift): Notice =>
-  toVolunteer(
+// It also goes to those not yet approved, who may not see a virtual role's way in.
+export function shiftMoved(shift: Shift): Notice {
+  const { mode, location } = shift.role;
+  const where =
+    mode === 'virtual' ? 'Virtual. Once approved, see My activity for how to join.' : location || 'In person';
+  return toVolunteer(
     'Shift moved',
     shift,
-    'That is the new time. If you cannot make it, please cancel your pledge.',
+    `${where}\n\nThe time or place has changed. If you cannot make it, please cancel your pledge.`,
   );
+}
 
-export const shiftCalledOff = (shift: Shift): Notice =>
-  toVolunteer('Shift cancelled', shift, 'The organizer closed the campaign, so your pledge is cancelled.');
+export const shiftCalledOff = (shift: Shift, reason: string): Notice =>
+  toVolunteer('Shift cancelled', shift, `${reason}, so your pledge is cancelled.`);
 
 function describeOffer(offer: CouponOffer): string {
   return `${offer.text} (${describeDiscount(offer)})`;
@@ -81,6 +86,12 @@ export const sponsorshipApproved = (campaign: Titled, offer: CouponOffer): Notic
 export const sponsorshipDeclined = (campaign: Titled, offer: CouponOffer, reason?: string): Notice => ({
   subject: `Sponsorship declined: ${campaign.title}`,
   body: `You offered ${describeOffer(offer)}.\n\n${reason ? quote(reason) : 'The organizer gave no reason.'}`,
+  path: linkPath('sponsorConsole'),
+});
+
+export const sponsorshipLapsed = (campaign: Titled, offer: CouponOffer): Notice => ({
+  subject: `Sponsorship declined: ${campaign.title}`,
+  body: `You offered ${describeOffer(offer)}. The campaign closed before your offer was approved.`,
   path: linkPath('sponsorConsole'),
 });
 

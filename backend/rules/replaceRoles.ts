@@ -1,5 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
 import { LIVE_PLEDGE_STATES, PLEDGE_MOVES, raisesMoney, type RoleInput } from '@goodround/contract';
-import { isEqual } from 'date-fns';
 import { conflict, invalid } from '../config/refusal';
 import { currentRoles } from '../models/campaigns';
 import { newId, type Row, type Trx } from '../models/tables';
@@ -7,6 +7,8 @@ import { notifyAll } from './notices';
 import { shiftMoved } from './noticeTexts';
 
 type RoleFields = Required<Omit<RoleInput, 'id'>> & { position: number };
+
+const WHEN_AND_WHERE = ['shiftStart', 'shiftEnd', 'mode', 'location'] as const;
 
 async function updateRole(
   trx: Trx,
@@ -23,7 +25,7 @@ async function updateRole(
     .where('id', '=', before.id)
     .returningAll()
     .executeTakeFirstOrThrow();
-  if (isEqual(role.shiftStart, before.shiftStart) && isEqual(role.shiftEnd, before.shiftEnd)) return;
+  if (WHEN_AND_WHERE.every((fact) => isDeepStrictEqual(role[fact], before[fact]))) return;
   const volunteers = trx
     .selectFrom('pledges')
     .select('userId')

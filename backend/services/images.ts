@@ -1,4 +1,4 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { IMAGE_SIDE } from '@goodround/contract';
 import { invalid } from '../config/refusal';
@@ -51,7 +51,6 @@ export async function saveImage(
   id: string,
   encoded: Map<ImageSize, Buffer>,
 ): Promise<void> {
-  await mkdir(uploadsDir, { recursive: true });
   for (const [size, jpeg] of encoded) await writeFile(path.join(uploadsDir, imageFileName(id, size)), jpeg);
 }
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { announceCampaigns } from '../controllers/campaigns/announceCampaigns';
-import { allItems, mailTo } from './support/apiClient';
+import { mailTo } from './support/apiClient';
 import {
   approvedOffer,
   approvedPledge,
@@ -11,10 +11,12 @@ import {
   hoursFromNow,
   newOrganizer,
   newSponsorManager,
+  offerInput,
   publishCampaign,
   publishVolunteering,
   roleInput,
   signUp,
+  sponsoredCampaign,
   startedRoleInput,
 } from './support/builders';
 import { give } from './support/gifts';
@@ -109,6 +111,51 @@ test('cancelling calls off shifts not yet begun, and leaves the rest to be repor
   assert.equal((await organizer.post(`/pledges/${begun.id}/confirm`)).state, 'completed');
 });
 
+test('a shift that outlasts its campaign can still be called off', async () => {
+  const [organizer, volunteer] = [await newOrganizer(url), await signUp(url)];
+  const { id, roles } = await publishVolunteering(organizer);
+  const pledge = await approvedPledge(volunteer, organizer, roles[0]);
+  assert.deepEqual((await volunteer.get(`/campaigns/${id}`)).pledgedRoleIds, [roles[0].id]);
+  await db.updateTable('campaigns').set({ endAt: new Date() }).where('id', '=', id).execute();
+  assert.equal((await organizer.post(`/campaigns/${id}/cancel`)).state, 'ended');
+  assert.equal((await volunteer.get(`/pledges/${pledge.id}`)).state, 'cancelled');
+  assert.deepEqual((await volunteer.get(`/campaigns/${id}`)).pledgedRoleIds, []);
+  assert.ok((await subjects(volunteer)).includes('Shift cancelled: Sorter'));
+  await assertRefused(organizer.attempt('POST', `/campaigns/${id}/cancel`), 409, /already ended/);
+});
+
+test('a campaign that is cancelled or ends shows no offers, and declines those that wait', async () => {
+  const cancel = (organizer, id) => organizer.post(`/campaigns/${id}/cancel`);
+  const end = (_organizer, id) =>
+    db.updateTable('campaigns').set({ endAt: new Date() }).where('id', '=', id).execute();
+  for (const close of [cancel, end]) {
+    const { organizer, manager, campaign } = await sponsoredCampaign(url);
+    await manager.post('/sponsorships', { campaignId: campaign.id, offer: offerInput() });
+    await close(organizer, campaign.id);
+    await announceCampaigns(context);
+    const { items } = await manager.get('/me/sponsor/sponsorships');
+    assert.deepEqual(
+      items.map(({ state }) => state),
+      ['declined', 'approved'],
+    );
+    assert.deepEqual((await guest.get(`/campaigns/${campaign.id}`)).offers, []);
+    assert.ok((await subjects(manager)).includes('Sponsorship declined: Winter shelves'));
+  }
+});
+
+test("a change of place is told too, without a virtual role's way in", async () => {
+  const [organizer, volunteer] = [await newOrganizer(url), await signUp(url)];
+  const { id, roles } = await publishVolunteering(organizer);
+  await volunteer.post('/pledges', { roleId: roles[0].id });
+  const moveTo = async (place) => {
+    await organizer.patch(`/campaigns/${id}`, { roles: [{ ...roles[0], ...place }] });
+    return (await mailTo(url, volunteer.email))[0].text;
+  };
+  assert.match(await moveTo({ location: '99 Other Rd' }), /99 Other Rd/);
+  const virtual = await moveTo({ mode: 'virtual', location: 'call 555' });
+  assert.deepEqual([virtual.includes('Virtual'), virtual.includes('call 555')], [true, false]);
+});
+
 test('editing roles keeps their pledges, and tells volunteers of a move', async () => {
   const [organizer, first, second] = [await newOrganizer(url), await signUp(url), await signUp(url)];
   const {
@@ -155,28 +202,4 @@ test('each follower hears once that a campaign started, and once that it ended',
   }
   const both = ['Fund has ended', 'Fund has started'];
   assert.deepEqual(await Promise.all(fans.map(subjects)), [both, both, both, both, []]);
-});
-
-test('favorites are added once, removed, and refused for what is not public', async () => {
-  const [organizer, fan] = [await newOrganizer(url), await signUp(url)];
-  const [campaign, draft] = [
-    await publishCampaign(organizer),
-    await organizer.post('/campaigns', campaignInput()),
-  ];
-  for (const target of [`org/${organizer.org.id}`, `campaign/${campaign.id}`, `campaign/${campaign.id}`])
-    await fan.put(`/me/favorites/${target}`);
-  for (const target of [`campaign/${draft.id}`, `sponsor/${organizer.org.id}`, `org/${fan.id}`])
-    await assertRefused(fan.attempt('PUT', `/me/favorites/${target}`), 404);
-  assert.deepEqual(
-    (await allItems(fan, '/me/favorites?limit=1')).map(({ name }) => name),
-    ['Winter shelves', 'Maple Pantry'],
-  );
-  await fan.delete(`/me/favorites/campaign/${campaign.id}`);
-  assert.deepEqual(
-    [
-      (await fan.get(`/campaigns/${campaign.id}`)).favorited,
-      (await fan.get(`/orgs/${organizer.org.id}`)).favorited,
-    ],
-    [false, true],
-  );
 });

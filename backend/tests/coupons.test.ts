@@ -6,12 +6,12 @@ import {
   campaignInput,
   completedPledge,
   dayFromNow,
-  newOrganizer,
+  hoursFromNow,
   newSponsorManager,
   offerInput,
-  publishCampaign,
   publishVolunteering,
   signUp,
+  sponsoredCampaign,
   startedRoleInput,
 } from './support/builders';
 import { give } from './support/gifts';
@@ -21,17 +21,6 @@ import { assertInvalid, assertRefused, startTestServer } from './support/testSer
 
 const { url, db, guest } = await startTestServer({}, { jobs: false });
 const donor = await signUp(url);
-
-async function sponsored(terms, publish = publishCampaign) {
-  const [organizer, manager] = [await newOrganizer(url), await newSponsorManager(url)];
-  const campaign = await publish(organizer);
-  return {
-    organizer,
-    manager,
-    campaign,
-    sponsorship: await approvedOffer(manager, organizer, campaign, terms),
-  };
-}
 
 const redeem = (manager, { code }, key?) =>
   manager.attempt('POST', '/coupons/redeem', { code }, key && { 'Idempotency-Key': key });
@@ -44,7 +33,7 @@ const expire = ({ id }) =>
     .execute();
 
 test('a gift earns one coupon from each approved offer whose minimum it meets, and counts once for the sponsor', async () => {
-  const { organizer, manager, campaign } = await sponsored();
+  const { organizer, manager, campaign } = await sponsoredCampaign(url);
   await approvedOffer(manager, organizer, campaign, { kind: 'fixed', value: 500, minDonationCents: 5000 });
   await manager.post('/sponsorships', {
     campaignId: campaign.id,
@@ -72,7 +61,7 @@ test('a gift earns one coupon from each approved offer whose minimum it meets, a
 });
 
 test('a completed pledge earns a coupon whatever the minimum', async () => {
-  const { organizer, campaign } = await sponsored({}, (owner) =>
+  const { organizer, campaign } = await sponsoredCampaign(url, {}, (owner) =>
     publishVolunteering(owner, [startedRoleInput()]),
   );
   const volunteer = await signUp(url);
@@ -86,7 +75,7 @@ test('a completed pledge earns a coupon whatever the minimum', async () => {
 });
 
 test('redeeming moves both scores, and refusals come in their order', async () => {
-  const { organizer, manager, campaign, sponsorship } = await sponsored({ maxRedemptions: 1 });
+  const { organizer, manager, campaign, sponsorship } = await sponsoredCampaign(url, { maxRedemptions: 1 });
   const [[first], [second]] = [await earn(campaign), await earn(campaign)];
   const typed = { code: ` ${first.code.slice(0, 4).toLowerCase()}-${first.code.slice(4)} ` };
   assert.equal((await redeem(manager, typed)).body.state, 'redeemed');
@@ -109,7 +98,7 @@ test('redeeming moves both scores, and refusals come in their order', async () =
 });
 
 test('a retry with the same key repeats the success', async () => {
-  const { manager, campaign } = await sponsored();
+  const { manager, campaign } = await sponsoredCampaign(url);
   const [[first], [second]] = [await earn(campaign), await earn(campaign)];
   const answers = await Promise.all([redeem(manager, first, 'scan'), redeem(manager, first, 'scan')]);
   assert.deepEqual(
@@ -123,7 +112,7 @@ test('a retry with the same key repeats the success', async () => {
 });
 
 test('a campaign or an offer sent twice under one key is made once', async () => {
-  const { organizer, manager, campaign } = await sponsored();
+  const { organizer, manager, campaign } = await sponsoredCampaign(url);
   for (const [person, path, body] of [
     [organizer, '/campaigns', campaignInput()],
     [manager, '/sponsorships', { campaignId: campaign.id, offer: offerInput() }],
@@ -134,7 +123,7 @@ test('a campaign or an offer sent twice under one key is made once', async () =>
 });
 
 test('wrong guesses are limited', async () => {
-  const { manager, campaign } = await sponsored();
+  const { manager, campaign } = await sponsoredCampaign(url);
   const guesses = await Promise.all(
     Array.from({ length: 22 }, (_, guess) => redeem(manager, { code: `WRONG${guess}` })),
   );
@@ -143,7 +132,7 @@ test('wrong guesses are limited', async () => {
 });
 
 test('withdrawing stops new coupons, and issued ones outlive it and the campaign', async () => {
-  const { organizer, manager, campaign, sponsorship } = await sponsored();
+  const { organizer, manager, campaign, sponsorship } = await sponsoredCampaign(url);
   const [coupon] = await earn(campaign);
   await manager.post(`/sponsorships/${sponsorship.id}/withdraw`);
   assert.deepEqual(await earn(campaign), []);
@@ -156,8 +145,25 @@ test('withdrawing stops new coupons, and issued ones outlive it and the campaign
   );
 });
 
+test('an offer that would expire before its campaign starts is neither made nor approved', async () => {
+  const { organizer, manager, campaign } = await sponsoredCampaign(url);
+  const offer = { campaignId: campaign.id, offer: offerInput({ expiresAt: dayFromNow(3) }) };
+  const { id } = await manager.post('/sponsorships', offer);
+  await organizer.patch(`/campaigns/${campaign.id}`, { startAt: hoursFromNow(24 * 9) });
+  await assertInvalid(
+    manager.attempt('POST', '/sponsorships', offer),
+    'offer.expiresAt',
+    /before the campaign starts/,
+  );
+  await assertRefused(
+    organizer.attempt('POST', `/sponsorships/${id}/approve`),
+    409,
+    /before the campaign starts/,
+  );
+});
+
 test('bad terms and forbidden moves are refused and change nothing', async () => {
-  const { organizer, manager, campaign, sponsorship: approved } = await sponsored();
+  const { organizer, manager, campaign, sponsorship: approved } = await sponsoredCampaign(url);
   const declined = await manager.post('/sponsorships', { campaignId: campaign.id, offer: offerInput() });
   await organizer.post(`/sponsorships/${declined.id}/decline`, { reason: 'We have a pizza sponsor' });
   assert.ok(
@@ -197,7 +203,7 @@ test('bad terms and forbidden moves are refused and change nothing', async () =>
 });
 
 test("50 scans at once redeem a coupon once, and never pass an offer's cap", onlyOnPostgres, async () => {
-  const { manager, campaign } = await sponsored({ maxRedemptions: 10 });
+  const { manager, campaign } = await sponsoredCampaign(url, { maxRedemptions: 10 });
   const [one, ...others] = (await Promise.all(Array.from({ length: 51 }, () => earn(campaign)))).flat();
   const outcomes = async (coupons) =>
     (await Promise.all(coupons.map((coupon) => redeem(manager, coupon)))).map(({ status }) => status).sort();

@@ -13,6 +13,7 @@ import {
   publishVolunteering,
   roleInput,
   signUp,
+  sponsoredCampaign,
   startedRoleInput,
   upload,
 } from './support/builders';
@@ -106,14 +107,36 @@ test("an organizer's profile, pictures and campaigns go, and receipts keep its n
   assert.equal((await donor.get(`/donations/${unpaid.id}`)).state, 'failed');
 });
 
+test("nothing is left waiting on a nonprofit that is gone, and its sponsor's count matches its list", async () => {
+  const { organizer, manager, campaign } = await sponsoredCampaign(url, {}, (owner) =>
+    publishVolunteering(
+      owner,
+      [1, 2, 3].map(() => startedRoleInput()),
+    ),
+  );
+  const volunteer = await signUp(url);
+  await completedPledge(volunteer, organizer, campaign.roles[0]);
+  await volunteer.post(
+    `/pledges/${(await approvedPledge(volunteer, organizer, campaign.roles[1])).id}/report`,
+    { hours: 1 },
+  );
+  await volunteer.post('/pledges', { roleId: campaign.roles[2].id });
+  await organizer.delete('/me');
+  const closed = ['cancelled', 'The nonprofit closed its account'];
+  assert.deepEqual(
+    (await volunteer.get('/me/pledges')).items.map(({ state, decisionReason }) => [state, decisionReason]),
+    [closed, closed, ['completed', null]],
+  );
+  const sponsorPath = `/sponsors/${manager.sponsor.id}`;
+  assert.deepEqual(
+    [(await guest.get(sponsorPath)).campaignsSponsored, (await guest.get(`${sponsorPath}/campaigns`)).items],
+    [0, []],
+  );
+  await assertBooksBalance(db);
+});
+
 test("a sponsor's unused coupons expire, and their holders are told", async () => {
-  const [organizer, manager, donor] = [
-    await newOrganizer(url),
-    await newSponsorManager(url),
-    await signUp(url),
-  ];
-  const campaign = await publishCampaign(organizer);
-  await approvedOffer(manager, organizer, campaign);
+  const [{ organizer, manager, campaign }, donor] = [await sponsoredCampaign(url), await signUp(url)];
   await manager.post('/coupons/redeem', { code: (await give(donor, campaign)).coupons[0].code });
   await give(donor, campaign);
 

@@ -11,6 +11,7 @@ import {
   orgInput,
   publishCampaign,
   publishVolunteering,
+  roleInput,
   signUp,
 } from './support/builders';
 import { give } from './support/gifts';
@@ -67,6 +68,39 @@ test('a gift lifts a farther nonprofit, and its campaigns, above a nearer one', 
     ['Near', 0, false, true],
   ]);
   assert.deepEqual(await names(36, 'campaigns'), ['Far fund', 'Near shifts']);
+});
+
+test('a row says Give or Volunteer only where a gift or a pledge would be taken', async () => {
+  const person = await signUp(url);
+  const pastShift = roleInput({ shiftStart: hoursFromNow(-3), shiftEnd: hoursFromNow(-1) });
+  const dropPayee = (organizer) => organizer.patch(`/orgs/${organizer.org.id}`, { paypalEmail: '' });
+  const cases = [
+    [{}, true, false],
+    [{ startAt: hoursFromNow(5) }, false, false],
+    [{}, false, false, dropPayee],
+    [{ type: 'volunteering', startAt: hoursFromNow(5), roles: [pastShift, roleInput()] }, false, true],
+    [{ type: 'volunteering', roles: [pastShift] }, false, false],
+    [{ type: 'volunteering', roles: [] }, false, false],
+  ];
+  for (const [index, [changes, gives, volunteers, then]] of cases.entries()) {
+    const lat = -10 - 2 * index;
+    const organizer = await newOrganizer(url, { areas: [areaAt(lat)] });
+    const { id, roles } = await publishCampaign(organizer, changes);
+    await then?.(organizer);
+    const answers = [
+      await person.attempt('POST', '/donations', { campaignId: id, amountCents: 500, method: 'paypal' }),
+      await person.attempt('POST', '/pledges', { roleId: roles.at(-1)?.id }),
+    ];
+    const rows = [...(await search(lat)), ...(await search(lat, 'campaigns'))];
+    assert.deepEqual(
+      [
+        answers.map(({ status }) => status === 201),
+        ...rows.map((row) => [row.openToGive, row.openToVolunteer]),
+      ],
+      Array(3).fill([gives, volunteers]),
+      `case ${index}`,
+    );
+  }
 });
 
 test('widening finds a circle that ends nearby, and says how far off it ends', async () => {

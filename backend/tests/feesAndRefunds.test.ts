@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { verifyOrg } from '../controllers/profiles/operator';
+import { allItems } from './support/apiClient';
 import { approvedOffer, newSponsorManager } from './support/builders';
 import { decide, give, refundAtPayPal, startGift } from './support/gifts';
 import { startGiftScene } from './support/giftScene';
@@ -105,6 +106,12 @@ test('with live PayPal, only a verified nonprofit takes gifts', async (t) => {
   assert.equal((await scene.org()).awaitingVerification, true);
   assert.match((await donor.get(`/campaigns/${campaign.id}`)).giftsClosedReason, /awaiting verification/);
   await assert.rejects(startGift(donor, campaign), /409.*awaiting verification/);
+  const saysGive = async () =>
+    (await allItems(donor, '/discover?kind=campaigns&lat=44.2&lng=-72.5')).find(
+      ({ id }) => id === campaign.id,
+    ).openToGive;
+  assert.equal(await saysGive(), false);
   await verifyOrg(context, organizer.org.id);
+  assert.equal(await saysGive(), true);
   assert.equal((await giveCents(2500)).state, 'succeeded');
 });

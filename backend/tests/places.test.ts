@@ -16,7 +16,12 @@ test('a place is understood however it is typed', () => {
       '12 Main St Barre VT',
       '12345 Main St, Barre, VT, USA',
       'PO Box 12345, Barre, VT',
+      'Town of Barre, VT',
     ],
+    'Barre, VT 05641': ['05641 VT', '05641, Vermont', 'VT 05641', 'vt 5641', '9 Elm Ct 05641'],
+    'Washington, DC 20001': ['Washington 20001'],
+    'Chicago, IL': ['City of Chicago'],
+    'Los Angeles County, CA': ['County of Los Angeles', 'the county of los angeles ca'],
     'St. Louis, MO': ['saint louis', 'stlouis', 'St.Louis, Mo.'],
     'North Las Vegas, NV': ['N Las Vegas', 'n. las vegas nev'],
     'Schuyler County, NY': ['schuyler co ny', 'Schuyler County, New York'],
@@ -45,6 +50,8 @@ test('where it is not certain there is no match, and the message says why', () =
     ],
     [/Only US places/, 'Toronto', 'Moscow'],
     [/not in that town/, '75001 Paris', 'Austin TX 10001'],
+    [/not in Texas/, 'TX 7701', 'Texas 10001', '10001 TX', 'Nowhereton, TX 10001'],
+    [/not in New York/, 'New York 1001', 'NY 90210'],
     [/military/, '09021', 'APO AE 09012'],
     [/no ZIP code 00000/, '00000'],
     [/five digits/, '12', '1234567'],
@@ -70,6 +77,17 @@ test('half-typed and misspelled names get suggestions', () => {
     'Albuquerque, NM',
     'Adamant, VT 05640',
   ]);
+});
+
+test('a township or borough suggests the town of its name', () => {
+  const cases = {
+    'Cherry Hill Township, NJ': 'Cherry Hill, NJ',
+    'edison twp nj': 'Edison, NJ',
+    'State College Borough': 'State College, PA',
+  };
+  for (const [typed, label] of Object.entries(cases))
+    assert.equal(findPlace(typed).choices[0]?.label, label, typed);
+  assert.equal(findPlace('Clinton Twp, MI').match.label, 'Clinton Township, MI');
 });
 
 test("every place's own label leads back to it", () => {

@@ -91,6 +91,7 @@ test('a broken download fails the run with its cause, and keeps the last good da
     [Buffer.from('<html>Page not found</html>'), /not a whole ZIP/],
     [good.subarray(0, good.length - 30), /not a whole ZIP/],
     [Buffer.from(good.toString('latin1').replace('9,9,9', '9,9,0'), 'latin1'), /damaged/],
+    [await zipOf(FORM_990), /lost all its rows/],
     [cutOff, /aborted/],
     [(res) => res.sendStatus(503), /answered 503/],
     [await zipOf('EIN,tax_pd,totrevenue,totnetassetend\n100000000,202412,9,9'), /no column totfuncexpns/],

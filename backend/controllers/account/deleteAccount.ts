@@ -1,9 +1,10 @@
-import { dayHasPassed, isOver, WITHDRAWABLE_STATES } from '@goodround/contract';
-import { campaignRef, stateOf } from '../../models/campaigns';
+import { dayHasPassed, isOver, LIVE_PLEDGE_STATES, WITHDRAWABLE_STATES } from '@goodround/contract';
+import { campaignRef, currentRoles, stateOf } from '../../models/campaigns';
 import { relist } from '../../models/listings';
 import { offerRef } from '../../models/offers';
 import type { Row, Trx } from '../../models/tables';
-import { callOffFutureShifts, closeCampaign } from '../../rules/closeCampaign';
+import { cancelPledges } from '../../rules/cancelPledges';
+import { closeCampaign } from '../../rules/closeCampaign';
 import { notifyAll } from '../../rules/notices';
 import { couponsRevoked } from '../../rules/noticeTexts';
 import { recountSlots } from '../../rules/slots';
@@ -35,17 +36,21 @@ async function forgetVolunteer(trx: Trx, userId: string): Promise<void> {
 
 async function closeOrg(trx: Trx, orgId: string): Promise<void> {
   const campaigns = trx.selectFrom('campaigns').where('orgId', '=', orgId);
-  for (const campaign of await campaigns.selectAll().execute()) {
-    // A shift can lie after its campaign's end, and has nobody to run it either.
-    await (isOver(stateOf(campaign)) ? callOffFutureShifts : closeCampaign)(trx, campaign);
-  }
-  // The organizer's own words go too, as they often hold an address or a phone number.
+  // The organizer's own words go, as they often hold an address or a phone number.
   const ids = campaigns.select('id');
   await trx.updateTable('campaigns').set({ description: '' }).where('orgId', '=', orgId).execute();
   await trx.updateTable('roles').set({ location: '' }).where('campaignId', 'in', ids).execute();
   await trx.updateTable('pledges').set({ decisionReason: null }).where('orgId', '=', orgId).execute();
   await trx.updateTable('sponsorships').set({ decisionReason: null }).where('orgId', '=', orgId).execute();
   await trx.updateTable('donations').set({ payeeEmail: null }).where('campaignId', 'in', ids).execute();
+
+  // Nobody is left to run a shift or to confirm its hours.
+  const unfinished = LIVE_PLEDGE_STATES.filter((state) => state !== 'completed');
+  for (const campaign of await campaigns.selectAll().execute()) {
+    for (const role of await currentRoles(trx, campaign.id))
+      await cancelPledges(trx, { campaign, role }, unfinished, 'The nonprofit closed its account');
+    if (!isOver(stateOf(campaign))) await closeCampaign(trx, campaign);
+  }
 }
 
 async function closeSponsor(trx: Trx, sponsorId: string): Promise<void> {

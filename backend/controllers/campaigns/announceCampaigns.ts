@@ -1,5 +1,6 @@
 import { stateOf } from '../../models/campaigns';
 import type { Trx } from '../../models/tables';
+import { declineWaitingOffers } from '../../rules/declineWaitingOffers';
 import { notifyAll } from '../../rules/notices';
 import { campaignEnded, campaignStarted } from '../../rules/noticeTexts';
 import { lockCampaign, write } from '../../rules/transaction';
@@ -13,6 +14,7 @@ async function announce(trx: Trx, id: string): Promise<void> {
   // Another process may have announced it while this one waited for the lock.
   if (campaign.announced === news) return;
   await trx.updateTable('campaigns').set({ announced: news }).where('id', '=', id).execute();
+  if (news === 'end') await declineWaitingOffers(trx, campaign);
   if (org.status !== 'published') return;
   const sponsors = await trx
     .selectFrom('sponsorships')

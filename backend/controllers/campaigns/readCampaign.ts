@@ -1,16 +1,17 @@
 import {
+  isOver,
+  LIVE_PLEDGE_STATES,
   SLOT_HOLDING_STATES,
   type Campaign,
   type CampaignSummary,
   type Page,
   type PageQuery,
-  type VolunteerRole,
 } from '@goodround/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import { notFound } from '../../config/refusal';
-import { currentRoles, toCampaignSummary, toRole } from '../../models/campaigns';
+import { currentRoles, stateOf, toCampaignSummary, toRole } from '../../models/campaigns';
 import { isFavorite } from '../../models/favorites';
-import { isSponsoring, liveOffers } from '../../models/offers';
+import { liveOffers, sponsoredCampaigns } from '../../models/offers';
 import { pageOf } from '../../models/paging';
 import { isOwner, ownProfile } from '../../models/profiles';
 import type { Db, Row, Tables } from '../../models/tables';
@@ -24,20 +25,29 @@ async function rolesFor(
   campaignId: string,
   org: Row<'profiles'>,
   viewerId?: string,
-): Promise<VolunteerRole[]> {
+): Promise<Pick<Campaign, 'roles' | 'pledgedRoleIds'>> {
   const roles = await currentRoles(db, campaignId);
-  const admissions =
+  const pledges =
     viewerId && roles.length > 0
       ? await db
           .selectFrom('pledges')
-          .select('roleId')
-          .where((eb) => eb.and({ userId: viewerId, orgId: org.id }))
-          .where('state', 'in', SLOT_HOLDING_STATES)
+          .select(['roleId', 'state'])
+          .where('userId', '=', viewerId)
+          .where(
+            'roleId',
+            'in',
+            roles.map(({ id }) => id),
+          )
+          .where('state', 'in', LIVE_PLEDGE_STATES)
           .execute()
       : [];
-  return roles.map((role) =>
-    toRole(role, isOwner(org, viewerId) || admissions.some(({ roleId }) => roleId === role.id)),
-  );
+  const isAdmittedTo = (id: string): boolean =>
+    isOwner(org, viewerId) ||
+    pledges.some(({ roleId, state }) => roleId === id && SLOT_HOLDING_STATES.includes(state));
+  return {
+    roles: roles.map((role) => toRole(role, isAdmittedTo(role.id))),
+    pledgedRoleIds: pledges.map(({ roleId }) => roleId),
+  };
 }
 
 /** Public from publishing on, also after it ends, for as long as its nonprofit is. */
@@ -64,8 +74,8 @@ export async function readCampaign(
     area: campaign.area,
     orgVerified: org.verified,
     thumbnailUrl: thumbnailUrl(publicUrl, org.imageIds),
-    roles: await rolesFor(db, id, org, viewerId),
-    offers: await liveOffers(db, campaign),
+    ...(await rolesFor(db, id, org, viewerId)),
+    offers: isOver(stateOf(campaign)) ? [] : await liveOffers(db, campaign),
     giftsClosedReason: giftsClosedReason(settings, org, campaign),
     paymentMethods: settings.WALLETS_ENABLED ? ['wallet', 'paypal'] : ['paypal'],
     favorited: await isFavorite(db, viewerId, id),
@@ -118,8 +128,5 @@ export async function listSponsoredCampaigns(
   viewerId?: string,
 ): Promise<Page<CampaignSummary>> {
   await visibleProfile(db, 'sponsor', sponsorId, viewerId);
-  const sponsored = db.selectFrom('sponsorships').select('campaignId').where('sponsorId', '=', sponsorId);
-  return summaryPage(db, page, (all) =>
-    all.where('campaigns.id', 'in', sponsored.where(isSponsoring)).where('profiles.status', '=', 'published'),
-  );
+  return summaryPage(db, page, (all) => all.where('campaigns.id', 'in', sponsoredCampaigns(db, sponsorId)));
 }

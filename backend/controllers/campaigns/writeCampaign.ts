@@ -1,5 +1,6 @@
 import {
   campaignChangesSchema,
+  hasVolunteersToCome,
   isOver,
   raisesMoney,
   type Campaign,
@@ -11,7 +12,7 @@ import { currentRoles, stateOf } from '../../models/campaigns';
 import { relist } from '../../models/listings';
 import { ownProfile, requireOwner } from '../../models/profiles';
 import { newId, type Row, type Trx } from '../../models/tables';
-import { closeCampaign } from '../../rules/closeCampaign';
+import { callOffFutureShifts, closeCampaign } from '../../rules/closeCampaign';
 import { once } from '../../rules/idempotency';
 import { replaceRoles } from '../../rules/replaceRoles';
 import { lockCampaign, lockProfiles, write, type LockedCampaign } from '../../rules/transaction';
@@ -45,7 +46,7 @@ export async function createCampaign(
   return readCampaign(context, id, userId);
 }
 
-/** Runs an organizer's change on a campaign that is not yet over, and shows it in the next search. */
+/** Runs an organizer's change on a campaign, and shows it in the next search. */
 async function changeCampaign(
   context: Context,
   userId: string,
@@ -55,12 +56,15 @@ async function changeCampaign(
   await write(context.db, async (trx) => {
     const locked = await lockCampaign(trx, id);
     requireOwner(locked.org, userId);
-    const state = stateOf(locked.campaign);
-    if (isOver(state)) throw conflict(`This campaign is already ${state}`);
     await change(trx, locked);
     await relist(trx, [locked.org.id]);
   });
   return readCampaign(context, id, userId);
+}
+
+function requireNotOver(campaign: Row<'campaigns'>): void {
+  const state = stateOf(campaign);
+  if (isOver(state)) throw conflict(`This campaign is already ${state}`);
 }
 
 function checkEdit(campaign: Row<'campaigns'>, changes: Partial<CampaignInput>): void {
@@ -84,6 +88,7 @@ export function editCampaign(
   changes: Partial<CampaignInput>,
 ): Promise<Campaign> {
   return changeCampaign(context, userId, id, async (trx, { campaign }) => {
+    requireNotOver(campaign);
     checkEdit(campaign, changes);
     const { area = campaign.area, roles, ...columns } = changes;
     const isPostponed = columns.startAt !== undefined && !isPast(columns.startAt);
@@ -102,6 +107,7 @@ export function editCampaign(
 
 export function publishCampaign(context: Context, userId: string, id: string): Promise<Campaign> {
   return changeCampaign(context, userId, id, async (trx, { campaign, org }) => {
+    requireNotOver(campaign);
     if (campaign.status !== 'draft') throw conflict('This campaign is already published');
     if (org.status === 'suspended') throw conflict('Your nonprofit is suspended, so it cannot publish');
     if (org.status === 'draft') throw conflict("Publish your nonprofit's profile first");
@@ -118,5 +124,10 @@ export function publishCampaign(context: Context, userId: string, id: string): P
 }
 
 export function cancelCampaign(context: Context, userId: string, id: string): Promise<Campaign> {
-  return changeCampaign(context, userId, id, (trx, { campaign }) => closeCampaign(trx, campaign));
+  return changeCampaign(context, userId, id, async (trx, { campaign }) => {
+    if (isOver(stateOf(campaign)) && hasVolunteersToCome(await currentRoles(trx, id)))
+      return callOffFutureShifts(trx, campaign);
+    requireNotOver(campaign);
+    await closeCampaign(trx, campaign);
+  });
 }

@@ -115,7 +115,6 @@ export function reportPledge(
 ): Promise<Pledge> {
   return movePledge(context, userId, id, 'report', async (trx, shift, pledge) => {
     if (isFuture(shift.role.shiftStart)) throw conflict('You can report once the shift has started');
-    if (shift.org.status === 'deleted') throw conflict('This nonprofit has closed its account');
     await notify(trx, shift.org.ownerUserId, texts.pledgeReported(shift, volunteerName(pledge), hours));
     return { reportedHours: hours, reportNote: note || null, decisionReason: null };
   });

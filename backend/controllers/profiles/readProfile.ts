@@ -9,7 +9,7 @@ import {
 } from '@goodround/contract';
 import { notFound } from '../../config/refusal';
 import { isFavorite } from '../../models/favorites';
-import { isSponsoring } from '../../models/offers';
+import { sponsoredCampaigns } from '../../models/offers';
 import { isOwner } from '../../models/profiles';
 import type { Db, Row } from '../../models/tables';
 import { filingOf } from '../../models/taxFilings';
@@ -75,10 +75,8 @@ export async function readOrg(context: Context, id: string, viewerId?: string): 
 export async function readSponsor(context: Context, id: string, viewerId?: string): Promise<Sponsor> {
   const sponsor = await visibleProfile(context.db, 'sponsor', id, viewerId);
   const { campaignsSponsored } = await context.db
-    .selectFrom('sponsorships')
-    .select((eb) => eb.fn.count<number>('campaignId').distinct().as('campaignsSponsored'))
-    .where('sponsorId', '=', id)
-    .where(isSponsoring)
+    .selectFrom(sponsoredCampaigns(context.db, id).as('sponsored'))
+    .select((eb) => eb.fn.countAll<number>().as('campaignsSponsored'))
     .executeTakeFirstOrThrow();
   return {
     ...(await toProfile(context, sponsor, viewerId)),

@@ -139,7 +139,7 @@ create table campaigns (
   created_at timestamptz not null default now()
 );
 create index on campaigns (org_id, id);
-create index on campaigns (org_id, end_at) include (type) where status = 'published';
+create index on campaigns (org_id, end_at) include (type, start_at, id) where status = 'published';
 create index on campaigns (start_at) where status = 'published' and announced = 'nothing';
 create index on campaigns (end_at) where status = 'published' and announced = 'start';
 

@@ -174,6 +174,11 @@ begin
   end loop;
 end $$`;
 
+// Of an open campaign `c` and its nonprofit `p`.
+const TAKES_GIFTS = `c.type <> 'volunteering' and c.start_at <= at_time and p.paypal_email is not null`;
+const TAKES_PLEDGES = `c.type = 'volunteering'
+  and exists (select from roles where campaign_id = c.id and not removed and shift_end > at_time offset 0)`;
+
 // A function only so that its plan is kept: planning these joins costs more than running them.
 const PAGE = `
 create function listing_page(
@@ -188,14 +193,16 @@ begin
     select coalesce(json_agg(case when wanted_kind = 2 then (
       select json_build_array(
         r.key, r.score, r.chord, c.id, c.title, json_build_array(c.area), p.image_ids[1],
-        c.type <> 'volunteering', c.type = 'volunteering', p.name)
-      from campaigns c, lateral (select name, image_ids from profiles where id = c.org_id offset 0) p
+        ${TAKES_GIFTS}, ${TAKES_PLEDGES}, p.verified, p.name)
+      from campaigns c,
+        lateral (select name, image_ids, paypal_email, verified from profiles where id = c.org_id offset 0) p
       where c.key = r.key
     ) else (
-      select json_build_array(r.key, r.score, r.chord, p.id, p.name, p.areas, p.image_ids[1], o.gives, o.needs, null)
+      select json_build_array(
+        r.key, r.score, r.chord, p.id, p.name, p.areas, p.image_ids[1], o.gives, o.needs, p.verified, null)
       from profiles p, lateral (
-        select bool_or(type <> 'volunteering') as gives, bool_or(type = 'volunteering') as needs
-        from campaigns where org_id = p.id and status = 'published' and end_at > at_time
+        select bool_or(${TAKES_GIFTS}) as gives, bool_or(${TAKES_PLEDGES}) as needs
+        from campaigns c where c.org_id = p.id and c.status = 'published' and c.end_at > at_time
       ) o
       where p.key = r.key
     ) end), '[]')

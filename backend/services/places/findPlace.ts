@@ -1,7 +1,7 @@
 import { milesBetween, type Place, type PlaceAnswer } from '@goodround/contract';
 import { endsAbroad } from './abroad';
 import { largestTownsIn, placesBeginning, placesNamed, placesResembling, zipsBeginning } from './names';
-import { exactlyNamed, nicknamed, readingsOf, townOfAddress, type Named } from './readName';
+import { exactlyNamed, nicknamed, officiallyNamed, readingsOf, townOfAddress, type Named } from './readName';
 import { keyOf, wordsOf } from './spelling';
 import { STATE_NAMES, stateCodeOf, statesBeginning } from './states';
 import { foreignCities, labelOf, toPlace, zipToPlace, type NamedPlace } from './table';
@@ -13,6 +13,7 @@ const SAME_PLACE_MILES = 60;
 const OUR_COUNTRY = /(^|[ ,]+)(u ?s( ?a)?|(the )?united states( of america)?)[ ,]*$/;
 const ZIP_AT_END = /(?:^|(?<!box|suite|ste|apt|unit)[ ,]+)(\d{4,5})(?: ?\d{4})?$/;
 const ZIP_AT_START = /^(\d{5})[ ,]+/;
+const MUNICIPAL_WORD = /(township|borough|boro|village|town|city)$/;
 const MILITARY_ZIP = /^(09|340|96[2-6])/;
 const MILITARY_POST = /(^|[ ,])[afd]po,? ?a[aep]\b/;
 
@@ -39,6 +40,8 @@ const partsOf = (text: string): string[][] =>
     .map(wordsOf)
     .filter((part) => part.length > 0);
 
+const hasDigit = (word: string): boolean => /\d/.test(word);
+
 export function placeOfZip(zip: string): Place | undefined {
   const [point] = zipsBeginning(zip, 1);
   return point?.zip === zip ? zipToPlace(point) : undefined;
@@ -46,36 +49,42 @@ export function placeOfZip(zip: string): Place | undefined {
 
 function namedIn(parts: string[][]): Named | undefined {
   if (parts.length === 0) return undefined;
-  const named = exactlyNamed(parts.flat(), parts.length > 1);
+  const named = exactlyNamed(parts.flat(), parts.length > 1) ?? officiallyNamed(parts.flat());
   if (named) return named;
-  if (parts.flat().some((word) => /\d/.test(word))) return townOfAddress(parts);
+  if (parts.flat().some(hasDigit)) return townOfAddress(parts);
   // A town, its county and its state, or else a building, its town and its state.
   return parts.length > 2
     ? (exactlyNamed([...parts[0]!, ...parts.at(-1)!], true) ?? townOfAddress(parts))
     : undefined;
 }
 
+/** The state that the words are or end in. A street's last word, such as Ct or NE, may only look like one. */
+function stateIn(words: string[]): string | undefined {
+  if (words.length === 0 || words.some(hasDigit)) return undefined;
+  return stateCodeOf(words) ?? readingsOf(words)[0]!.state;
+}
+
 function findByZip(digits: string, rest: string[][]): PlaceAnswer {
   const zip = digits.padStart(5, '0');
   const place = placeOfZip(zip);
-  const completions =
-    rest.length === 0 && digits !== zip ? zipsBeginning(digits, MAX_CHOICES).map(zipToPlace) : [];
-  const namesakes = stateCodeOf(rest.flat()) ? [] : (namedIn(rest)?.places ?? []);
+  const state = stateIn(rest.flat());
+  const namesakes = namedIn(rest)?.places ?? [];
+  const completions = (digits === zip ? [] : zipsBeginning(digits, MAX_CHOICES).map(zipToPlace)).filter(
+    (completion) => rest.length === 0 || completion.state === state,
+  );
+  const others = [...completions, ...toPlaces(namesakes)];
   if (!place) {
     const noSuchZip = completions.length > 0 ? MESSAGES.zipLength : `There is no ZIP code ${digits}.`;
-    return answer(
-      null,
-      [...completions, ...toPlaces(namesakes)],
-      MILITARY_ZIP.test(digits) ? MESSAGES.military : noSuchZip,
-    );
+    return answer(null, others, MILITARY_ZIP.test(digits) ? MESSAGES.military : noSuchZip);
   }
   // A slip in the ZIP, or a foreign postcode before its city, must not send anyone to the wrong place.
   const agrees = (town: NamedPlace): boolean =>
     place.label.startsWith(labelOf(town)) || milesBetween(town, place) <= SAME_PLACE_MILES;
-  if (namesakes.length > 0 && !namesakes.some(agrees)) {
-    return answer(null, [place, ...toPlaces(namesakes)], `${zip} is not in that town. Which do you mean?`);
-  }
-  return answer(place, completions);
+  const namesTown = namesakes.length > 0 && !stateCodeOf(rest.flat());
+  if (namesakes.some(agrees) || (!namesTown && [undefined, place.state].includes(state)))
+    return answer(place, completions);
+  const named = namesTown ? 'that town' : STATE_NAMES[state!];
+  return answer(null, [place, ...others], `${zip} is not in ${named}. Which do you mean?`);
 }
 
 function chooseAmong({ places, reading: { key, state } }: Named): PlaceAnswer {
@@ -103,12 +112,18 @@ function suggest(parts: string[][]): PlaceAnswer {
     return namesakes.filter(({ state }) => states && states.has(state));
   });
   const { key: name, state } = readingsOf(words)[0]!;
+  // A township often shares a town's name, but need not be that town.
+  const bare = MUNICIPAL_WORD.test(name) ? placesNamed(name.replace(MUNICIPAL_WORD, '')) : [];
   if (state) {
-    const similar = [...placesBeginning(name, MAX_CHOICES, state), ...placesResembling(name, state)];
+    const similar = [
+      ...bare.filter((place) => place.state === state),
+      ...placesBeginning(name, MAX_CHOICES, state),
+      ...placesResembling(name, state),
+    ];
     const choices = [...inStateBegun, ...completions, ...similar, ...placesNamed(name)];
     return unsure(`We know no such place in ${STATE_NAMES[state]}.`, choices);
   }
-  const choices = [...inStateBegun, ...completions];
+  const choices = [...inStateBegun, ...completions, ...bare];
   if (choices.length < MAX_CHOICES) choices.push(...placesResembling(key), ...placesNamed(keyOf(parts[0]!)));
   return unsure(choices.length > 0 ? 'Do you mean one of these?' : MESSAGES.unknown, choices);
 }
@@ -162,7 +177,8 @@ export function findPlace(typed: string): PlaceAnswer {
   if (/^[\d ,]+$/.test(text)) return unsure(MESSAGES.zipLength);
   const zipAtStart = ZIP_AT_START.exec(text);
   const afterZip = zipAtStart && partsOf(text.slice(zipAtStart[0].length));
-  // Five digits before a street are a house number, and before a town a ZIP code.
-  if (afterZip && exactlyNamed(afterZip.flat(), true)) return findByZip(zipAtStart[1]!, afterZip);
+  // Five digits before a street are a house number, and before a town or a state a ZIP code.
+  if (afterZip && (exactlyNamed(afterZip.flat(), true) || stateCodeOf(afterZip.flat())))
+    return findByZip(zipAtStart[1]!, afterZip);
   return findByName(parts);
 }

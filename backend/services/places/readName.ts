@@ -54,6 +54,18 @@ export function exactlyNamed(words: string[], hasComma: boolean): Named | undefi
   return undefined;
 }
 
+/** `City of Chicago` and `County of Cook`, which the table holds under their everyday names. */
+export function officiallyNamed(words: string[]): Named | undefined {
+  const [, county, name] =
+    /^(?:the )?(?:city|town|village|borough|(county|parish)) of (.+)/.exec(words.join(' ')) ?? [];
+  for (const { key, state } of name ? readingsOf(name.split(' ')) : []) {
+    const reading = { key: county ? `${key}county` : key, state };
+    const places = placesNamed(reading.key).filter((place) => !state || place.state === state);
+    if (places.length > 0) return { places, reading };
+  }
+  return undefined;
+}
+
 /** The town at the end of a street address. With no comma before it, only a state shows where the street ends. */
 export function townOfAddress(parts: string[][]): Named | undefined {
   for (let start = 1; start < parts.length; start++) {

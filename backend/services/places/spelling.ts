@@ -13,6 +13,7 @@ const SHORT_FORMS = new Map(
     spgs: 'springs',
     co: 'county',
     cnty: 'county',
+    twp: 'township',
   }),
 );
 

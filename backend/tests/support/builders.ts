@@ -98,6 +98,18 @@ export async function approvedOffer(manager, organizer, campaign, changes = {}) 
   return organizer.post(`/sponsorships/${id}/approve`);
 }
 
+/** A new nonprofit's campaign, with a new sponsor's approved offer on it. */
+export async function sponsoredCampaign(url, terms = {}, publishOne = publishCampaign) {
+  const [organizer, manager] = [await newOrganizer(url), await newSponsorManager(url)];
+  const campaign = await publishOne(organizer);
+  return {
+    organizer,
+    manager,
+    campaign,
+    sponsorship: await approvedOffer(manager, organizer, campaign, terms),
+  };
+}
+
 export async function approvedPledge(volunteer, organizer, role) {
   const { id } = await volunteer.post('/pledges', { roleId: role.id });
   return organizer.post(`/pledges/${id}/approve`);
