@@ -86,7 +86,7 @@ export interface Campaign extends CampaignSummary {
 }
 
 /** The campaign that a pledge, sponsorship or coupon belongs to. */
-export type CampaignRef = Pick<CampaignSummary, 'id' | 'orgId' | 'orgName' | 'title' | 'timeZone'>;
+export type CampaignRef = Pick<CampaignSummary, 'id' | 'orgId' | 'orgName' | 'type' | 'title' | 'timeZone'>;
 
 /** Open campaigns are listed, and take pledges and sponsorships. */
 export function isOpen(state: CampaignState): boolean {

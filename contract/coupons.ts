@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import type { CampaignRef } from './campaigns';
 import { lineField, SEPARATORS } from './fields';
-import type { CouponOffer } from './sponsorships';
+import { isUsedUp, type CouponOffer } from './sponsorships';
 
 export type CouponState = 'issued' | 'redeemed' | 'expired';
 
@@ -14,6 +14,10 @@ export interface Coupon {
   redeemedAt: string | null;
   offer: CouponOffer;
   campaign: CampaignRef;
+}
+
+export function isRedeemable({ state, offer }: Coupon): boolean {
+  return state === 'issued' && !isUsedUp(offer);
 }
 
 export const redemptionSchema = Joi.object<{ code: string }>({

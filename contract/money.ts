@@ -13,6 +13,11 @@ export function formatCentsShort(cents: number): string {
   return formatCents(cents).replace(/\.00$/, '');
 }
 
+/** `19.99` or `1,250`: as it would be typed after a field's dollar sign. */
+export function formatCentsPlain(cents: number): string {
+  return formatCentsShort(cents).replace('$', '');
+}
+
 // Each captures the dollars and the cents. A comma before one or two last digits is a decimal mark.
 const AMOUNT_SPELLINGS = [
   /^(\d*)(?:[.,](\d{0,2}))?$/,

@@ -3,17 +3,18 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import sharp from 'sharp';
 import {
-  approvedOffer,
   dayFromNow,
   newOrganizer,
   newSponsorManager,
   publishCampaign,
   signUp,
+  sponsoredCampaign,
+  sponsorInput,
 } from '../backend/tests/support/builders';
-import { give } from '../backend/tests/support/gifts';
+import { give, refundAtPayPal } from '../backend/tests/support/gifts';
 import { findChromium } from '../scripts/findProgram';
 import { expect, test } from './support/fixtures';
-import { fill, openAs, openTab, payAtSimulator, sees, tap, text } from './support/steps';
+import { button, field, fill, openAs, openTab, payAtSimulator, sees, tap, text } from './support/steps';
 
 // Chromium's fake camera plays this file, which it opens anew each time the camera starts.
 const CAMERA_FILE = path.join(mkdtempSync(path.join(tmpdir(), 'camera-')), 'camera.y4m');
@@ -43,15 +44,10 @@ async function holdUpToCamera(screenshot) {
   );
 }
 
-async function earnCoupon({ url }) {
-  const [organizer, manager, donor] = [
-    await newOrganizer(url),
-    await newSponsorManager(url),
-    await signUp(url),
-  ];
-  const campaign = await publishCampaign(organizer);
-  await approvedOffer(manager, organizer, campaign);
-  return { manager, donor, coupon: (await give(donor, campaign)).coupons[0] };
+async function earnCoupon({ url }, terms?) {
+  const [{ manager, campaign }, donor] = [await sponsoredCampaign(url, terms), await signUp(url)];
+  const gift = await give(donor, campaign);
+  return { manager, campaign, donor, gift, coupon: gift.coupons[0] };
 }
 
 test('check 6: a $25 gift to a campaign with a $25 offer earns a coupon under My activity', async ({
@@ -131,4 +127,39 @@ test('check 8: with the camera denied, another business types the code and gets 
   await fill(page, { 'Coupon code': coupon.code.toLowerCase() });
   await tap(page, 'Redeem');
   await sees(page, 'Not your offer');
+  await tap(page, 'Try another code');
+  await expect(field(page, 'Coupon code')).toHaveValue(coupon.code.toLowerCase());
+});
+
+test('a coupon that the till would refuse is not offered for showing', async ({ page, server }) => {
+  const { manager, campaign, donor, gift, coupon } = await earnCoupon(server, { maxRedemptions: 1 });
+  await manager.post('/coupons/redeem', {
+    code: (await give(await signUp(server.url), campaign)).coupons[0].code,
+  });
+  await openAs(page, donor, `/coupons/${coupon.id}`);
+  await sees(page, 'Offer fully redeemed');
+  await expect(page.getByRole('img', { name: 'QR code of this coupon' })).toBeHidden();
+  await refundAtPayPal(server.url, gift);
+  await expect.poll(async () => (await donor.get(`/donations/${gift.id}`)).state).toBe('refunded');
+  await page.goto(`/donations/${gift.id}`);
+  await sees(page, 'Expired');
+  await expect(button(page, 'Show coupon')).toBeHidden();
+  await expect(text(page, 'deductible')).toBeHidden();
+});
+
+test('a draft sponsor is told so before filling in an offer, and can publish from there', async ({
+  page,
+  server,
+}) => {
+  const [campaign, manager] = [
+    await publishCampaign(await newOrganizer(server.url)),
+    await signUp(server.url),
+  ];
+  const { id } = await manager.post('/sponsors', sponsorInput());
+  await openAs(page, manager, `/campaigns/${campaign.id}/offer`);
+  await fill(page, { 'Discount text': 'Kept' });
+  await tap(page, 'Publish profile');
+  await expect(text(page, 'Your profile is a draft')).toBeHidden();
+  await expect(field(page, 'Discount text')).toHaveValue('Kept');
+  expect((await manager.get(`/sponsors/${id}`)).status).toBe('published');
 });

@@ -1,13 +1,7 @@
-import {
-  approvedOffer,
-  newOrganizer,
-  newSponsorManager,
-  publishCampaign,
-  signUp,
-} from '../backend/tests/support/builders';
+import { newOrganizer, publishCampaign, signUp, sponsoredCampaign } from '../backend/tests/support/builders';
 import { give } from '../backend/tests/support/gifts';
 import { expect, test } from './support/fixtures';
-import { button, fill, openAs, openTab, sees, signUpOnScreen, tap, text } from './support/steps';
+import { askForMail, button, fill, openAs, openTab, sees, signUpOnScreen, tap, text } from './support/steps';
 
 test('check 9: a guest taps Favorite, signs in, and the item is favorited, until it is swiped away', async ({
   page,
@@ -53,13 +47,10 @@ test('with the API unreachable, a restart still shows the last list and a coupon
   page,
   server,
 }) => {
-  const [organizer, donor] = [
-    await newOrganizer(server.url, { name: 'Saved Pantry' }),
-    await signUp(server.url),
-  ];
-  const campaign = await publishCampaign(organizer);
-  await approvedOffer(await newSponsorManager(server.url), organizer, campaign);
-  const [{ code }] = (await give(donor, campaign)).coupons;
+  const [{ organizer, campaign }, donor] = [await sponsoredCampaign(server.url), await signUp(server.url)];
+  await organizer.patch(`/orgs/${organizer.org.id}`, { name: 'Saved Pantry' });
+  // Large enough to rank first among whatever other tests have left on this server.
+  const [{ code }] = (await give(donor, campaign, 900_000)).coupons;
   await openAs(page, donor);
   await sees(page, 'Saved Pantry');
   await expect
@@ -143,4 +134,34 @@ test('a slow call ends in a retry, and a refused session in sign-in', async ({ p
   await person.post('/auth/sign-out');
   await openTab(page, 'My activity');
   await sees(page, 'Please sign in again');
+});
+
+test("the e-mail's link, opened in another tab, signs in both", async ({ page, context, server }) => {
+  const [campaign, { email }] = [
+    await publishCampaign(await newOrganizer(server.url)),
+    await signUp(server.url),
+  ];
+  await page.goto(`/campaigns/${campaign.id}`);
+  await tap(page, 'Donate');
+  const { token } = await askForMail(page, server, email);
+  const other = await context.newPage();
+  await other.goto(`/sign-in/link?token=${token}`);
+  await tap(other, 'Finish signing in');
+  for (const tab of [other, page]) await expect(button(tab, 'Donate $25.00 with PayPal')).toBeVisible();
+  await tap(page, 'Back');
+  await other.goto('/account');
+  await tap(other, 'Sign out');
+  await sees(other, 'Welcome, neighbor');
+  await openTab(page, 'Account');
+  await sees(page, 'Welcome, neighbor');
+});
+
+test('a place typed with no connection is suggested once it is back', async ({ page, context }) => {
+  await page.goto('/');
+  await sees(page, 'Who serves your neighborhood?');
+  await context.setOffline(true);
+  await fill(page, { Location: 'montpel' });
+  await sees(page, 'We could not reach the server');
+  await context.setOffline(false);
+  await expect(button(page, 'Montpelier, VT')).toBeVisible();
 });

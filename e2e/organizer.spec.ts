@@ -87,6 +87,7 @@ test('check 3: publishing a volunteering campaign leaves the credit balance unch
   });
   await tap(page, 'Publish');
   await sees(page, 'Shift end must be after the start');
+  await expect(field(page, 'End date')).toHaveValue('2031-03-20');
   await fill(page, { 'Shift start time': '10:00' });
   await tap(page, 'Publish');
   await sees(page, 'Thu, Mar 20, 2031, 10:00 AM – 12:00 PM CDT');
@@ -112,10 +113,12 @@ test('a fundraiser goes from its form to a receipt, a fee and an early end', asy
 
   await openAs(page, await signUp(server.url), campaignUrl);
   await tap(page, 'Donate');
-  await tap(page, 'Donate $25.00 with PayPal');
+  await fill(page, { Amount: '1,137.50' });
+  await tap(page, 'Donate $1,137.50 with PayPal');
   await tap(page, 'Cancel');
   await sees(page, 'You cancelled the payment');
   await tap(page, 'Try again');
+  await expect(field(page, 'Amount')).toHaveValue('1,137.50');
   await choose(page, '$100');
   await payAtSimulator(page, '$100.00');
   await sees(page, 'No goods or services');

@@ -22,6 +22,8 @@ test.use({ sampleData: true });
 
 const LONG_NAME = 'Greater Washington County Neighbors Helping Neighbors Pantry';
 
+const UNBROKEN_TITLE = 'SaturdaySortAndPackAtTheOldGraniteShedsWarehouse';
+
 /** People whose lists and consoles all have something in them. */
 async function populate(url) {
   const story = 'We share good food with anyone in central Vermont who asks.';
@@ -46,7 +48,7 @@ async function populate(url) {
     roleInput({ title: 'Caller', mode: 'virtual' }),
     startedRoleInput({ title: 'Driver' }),
   ];
-  const shifts = await publishVolunteering(organizer, roles);
+  const shifts = await publishVolunteering(organizer, roles, { title: UNBROKEN_TITLE });
   await approvedOffer(manager, organizer, campaign);
   await manager.post('/sponsorships', {
     campaignId: shifts.id,

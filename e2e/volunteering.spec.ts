@@ -1,14 +1,17 @@
 import { mailTo } from '../backend/tests/support/apiClient';
 import {
   approvedPledge,
+  completedPledge,
   hoursFromNow,
   newOrganizer,
   publishVolunteering,
   roleInput,
   signUp,
+  sponsoredCampaign,
+  startedRoleInput,
 } from '../backend/tests/support/builders';
 import { expect, test } from './support/fixtures';
-import { button, fill, openAs, sees, tap, text } from './support/steps';
+import { button, fill, openAs, openTab, sees, tap, text } from './support/steps';
 
 test('check 4: a second approval for a role with one slot is refused with "Role is full"', async ({
   page,
@@ -70,4 +73,56 @@ test('check 5: "Report completion" opens when the shift starts, and a report not
   await sees(page, 'No reports are waiting');
   await page.goto(`/orgs/${organizer.org.id}`);
   await sees(page, 'Impact score: 75');
+});
+
+test('a double tap on Approve approves one person', async ({ page, server }) => {
+  const organizer = await newOrganizer(server.url);
+  const { roles } = await publishVolunteering(organizer);
+  for (const displayName of ['Ana', 'Ben'])
+    await (await signUp(server.url, { displayName })).post('/pledges', { roleId: roles[0].id });
+  await openAs(page, organizer, '/console/nonprofit/pledges');
+  // Both taps are timed inside the page, so that a slow machine cannot stretch the gap.
+  await button(page, 'Approve Ana').evaluate(async (approve) => {
+    const { x, y } = approve.getBoundingClientRect();
+    approve.click();
+    await new Promise((resolve) => setTimeout(resolve, 350));
+    document.elementFromPoint(x + 20, y + 20).click();
+  });
+  await expect(button(page, 'Approve Ana')).toBeHidden();
+  await expect(button(page, 'Approve Ben')).toBeEnabled();
+  expect((await organizer.get('/me/org/waiting')).pledges).toBe(1);
+});
+
+test('a shift that has pledges can be put back after Save refuses its removal, with other edits kept', async ({
+  page,
+  server,
+}) => {
+  const organizer = await newOrganizer(server.url);
+  const { id, roles } = await publishVolunteering(organizer);
+  await approvedPledge(await signUp(server.url), organizer, roles[0]);
+  await openAs(page, organizer, `/console/nonprofit/campaign?id=${id}`);
+  await fill(page, { Title: 'Renamed' });
+  await tap(page, 'Remove this shift');
+  await tap(page, 'Save changes');
+  await sees(page, 'cannot be removed');
+  const asking = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await asking).dismiss();
+  await page.getByRole('button', { name: /^Put back Sorter/ }).click();
+  await tap(page, 'Save changes');
+  await sees(page, '4 of 5 slots open');
+  expect((await organizer.get(`/campaigns/${id}`)).title).toBe('Renamed');
+});
+
+test('opening the Coupons tab shows a coupon earned meanwhile', async ({ page, server }) => {
+  const { organizer, campaign } = await sponsoredCampaign(server.url, {}, (owner) =>
+    publishVolunteering(owner, [startedRoleInput()]),
+  );
+  const volunteer = await signUp(server.url);
+  await openAs(page, volunteer, '/activity?tab=coupons');
+  await sees(page, 'No coupons yet');
+  await openTab(page, 'Pledges');
+  await completedPledge(volunteer, organizer, campaign.roles[0]);
+  await openTab(page, 'Coupons');
+  await sees(page, '20% off at Granite Pizza');
 });

@@ -68,6 +68,11 @@ export function continueSignIn(): void {
   if (intent && 'favorite' in intent) addFavorite(intent.favorite).then(refreshQueries, refreshQueries);
 }
 
+export function continueIfSignedIn(): void {
+  const { user, expired } = useSession.getState();
+  if (isSigningIn() && user && !expired) continueSignIn();
+}
+
 export async function sendSignInMail(email: string): Promise<void> {
   const { mailboxUrl } = await requestSignIn(email);
   rememberSignIn({ mail: { email, mailboxUrl } });

@@ -18,11 +18,12 @@ export interface DonateValues {
 /** `cents` is the amount as understood, or undefined while it is not one that can be given. */
 export function useDonateForm(
   campaignId: string,
+  firstAmount: string,
   onStarted: (donation: Donation) => void,
 ): Form<DonateValues> & { cents?: number } {
   const sendOnce = useIdempotencyKey();
   const form = useCheckedForm({
-    defaults: { amount: '25', method: 'paypal' } as DonateValues,
+    defaults: { amount: firstAmount, method: 'paypal' } as DonateValues,
     schema,
     fieldOf: (path) => (path === 'amountCents' ? 'amount' : path),
     save({ amount, method }) {

@@ -26,6 +26,7 @@ function lookUp(text: string): UseQueryOptions<PlaceAnswer> {
     gcTime: 60_000,
     retry: false,
     networkMode: 'always',
+    refetchOnReconnect: true,
     meta: { persist: false },
   };
 }

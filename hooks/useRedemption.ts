@@ -9,6 +9,8 @@ import { useIdempotencyKey } from './useIdempotencyKey';
 export interface Redemption {
   redeem: (code: string) => void;
   busy: boolean;
+  /** What was last scanned or typed. */
+  tried: string | undefined;
   coupon: Coupon | undefined;
   error: string | undefined;
   /** Set where the answer was lost: trying again repeats a success rather than refusing it. */
@@ -19,6 +21,7 @@ export interface Redemption {
 export function useRedemption(): Redemption {
   const sendOnce = useIdempotencyKey();
   const [coupon, setCoupon] = useState<Coupon>();
+  const [tried, setTried] = useState<string>();
   // A camera reports one code several times, so after the first nothing is sent until `next`.
   const heldCode = useRef<string>(undefined);
   const action = useAction(
@@ -36,9 +39,11 @@ export function useRedemption(): Redemption {
     redeem(code) {
       if (heldCode.current !== undefined) return;
       heldCode.current = code;
+      setTried(code);
       action.run(code);
     },
     busy: action.busy,
+    tried,
     coupon,
     error: action.error,
     retry: action.failure && !isRefusal(action.failure) ? () => action.run(heldCode.current!) : undefined,

@@ -6,10 +6,10 @@ import { forgetQueries, refreshQueries } from '@/api/queryCache';
 import { useOffline } from '@/stores/offline';
 import { usePendingSignIn } from '@/stores/pendingSignIn';
 import { forgetPlaces } from '@/stores/places';
-import { useSession } from '@/stores/session';
+import { followOtherTabs, useSession } from '@/stores/session';
 import { navigationRef, openRoutes } from '@/utils/navigationRef';
 import { loadOwnLists } from './ownLists';
-import { isSigningIn, openSignIn } from './signInGate';
+import { continueIfSignedIn, isSigningIn, openSignIn } from './signInGate';
 
 /** Picks up a sign-in that a restart cut short, unless a link has asked for another screen. */
 function resumeSignIn(): void {
@@ -54,7 +54,9 @@ export function useSessionUpkeep(navigatorReady: boolean): void {
   }, [token, canLoad, isRestoring]);
 
   useEffect(() => {
-    if (navigatorReady) resumeSignIn();
+    if (!navigatorReady) return;
+    resumeSignIn();
+    return followOtherTabs(continueIfSignedIn);
   }, [navigatorReady]);
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import type { ProfileKind, SignedIn, User } from '@goodround/contract';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import { secureStorage } from '@/utils/secureStorage';
+import { secureStorage, watchSecureStorage } from '@/utils/secureStorage';
 
 interface SessionState {
   token: string | null;
@@ -10,15 +10,28 @@ interface SessionState {
   expired: boolean;
 }
 
+const STORAGE_KEY = 'session';
 const GUEST: SessionState = { token: null, user: null, expired: false };
 
 export const useSession = create<SessionState>()(
   persist(() => GUEST, {
-    name: 'session',
+    name: STORAGE_KEY,
     storage: createJSONStorage(() => secureStorage),
     partialize: ({ token, user }) => ({ token, user }),
+    merge(stored, current) {
+      const session = { ...current, ...(stored as Partial<SessionState>) };
+      return { ...session, expired: current.expired && session.token === current.token };
+    },
   }),
 );
+
+/** Takes on a session begun or ended in another tab, as by the e-mail's link. Gives the way to stop. */
+export function followOtherTabs(onChange: () => void): () => void {
+  return watchSecureStorage(STORAGE_KEY, async () => {
+    await useSession.persist.rehydrate();
+    onChange();
+  });
+}
 
 export function beginSession({ sessionToken, user }: SignedIn): void {
   useSession.setState({ token: sessionToken, user, expired: false });

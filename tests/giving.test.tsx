@@ -4,26 +4,18 @@ import { useCameraPermissions } from 'expo-camera';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import {
-  approvedOffer,
   newOrganizer,
   newSponsorManager,
-  publishCampaign,
   publishVolunteering,
   roleInput,
   signUp,
+  sponsoredCampaign,
 } from '../backend/tests/support/builders';
 import { decide, give, visit } from '../backend/tests/support/gifts';
 import { fill, openApp, sees, tap, url } from './support/app';
 
-async function sponsoredCampaign() {
-  const [organizer, manager] = [await newOrganizer(url), await newSponsorManager(url)];
-  const campaign = await publishCampaign(organizer);
-  await approvedOffer(manager, organizer, campaign);
-  return { manager, campaign };
-}
-
 test('Donate opens PayPal in the browser sheet, once for a double tap, and ends in a receipt', async () => {
-  const [{ campaign }, person] = [await sponsoredCampaign(), await signUp(url)];
+  const [{ campaign }, person] = [await sponsoredCampaign(url), await signUp(url)];
   await openApp({ person, link: `${url}/campaigns/${campaign.id}` });
   await tap('Donate');
   await sees(Platform.OS === 'ios' ? 'Apple Pay' : 'Google Pay');
@@ -51,7 +43,10 @@ test("Pledge sends the chosen shift and note, and shows the server's refusal of 
   const { id, roles } = await publishVolunteering(organizer, [roleInput(), roleInput({ title: 'Driver' })]);
   await person.post('/pledges', { roleId: roles[0].id });
   await openApp({ person, link: `goodround://campaigns/${id}` });
-  await tap(/^Pledge: Sorter/);
+  await sees('Pledged');
+  expect(screen.queryByRole('button', { name: /^Pledge: Sorter/ })).toBeNull();
+  await tap(/^Pledge: Driver/);
+  await tap(/Sorter/, 'radio');
   await fill({ 'Note (optional)': 'I have a van' });
   await tap('Submit pledge');
   await sees('You have already pledged to this shift');
@@ -79,7 +74,7 @@ test('losing the connection disables Pledge until the server answers again', asy
 });
 
 test('a scan reported five times redeems once, and stays on screen', async () => {
-  const { manager, campaign } = await sponsoredCampaign();
+  const { manager, campaign } = await sponsoredCampaign(url);
   const [{ code }] = (await give(await signUp(url), campaign)).coupons;
   useCameraPermissions.mockReturnValue([{ granted: true }, jest.fn()]);
   await openApp({ person: manager, link: 'goodround://console/sponsor/redeem' });

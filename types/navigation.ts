@@ -25,7 +25,8 @@ export type StackParams = {
   Ledger: { kind: ProfileKind };
   OrgCampaigns: undefined;
   CampaignEditor: { id?: string } | undefined;
-  Donate: { campaignId: string };
+  /** `amount` is dollars, as typed. */
+  Donate: { campaignId: string; amount?: string };
   Donation: { id: string };
   Pledge: { campaignId: string; roleId: string };
   ReportCompletion: { id: string };

@@ -1,5 +1,5 @@
 import {
-  formatCentsShort,
+  formatCentsPlain,
   fromWallTime,
   GOAL_RANGE,
   newCampaignSchema,
@@ -77,7 +77,7 @@ export function valuesOfCampaign(campaign: Campaign): CampaignValues {
     type,
     title,
     description,
-    goalCents: goalCents ? formatCentsShort(goalCents).replace('$', '') : '',
+    goalCents: goalCents ? formatCentsPlain(goalCents) : '',
     startAt: draft(campaign.startAt),
     endAt: draft(campaign.endAt),
     timeZone,

@@ -7,3 +7,8 @@ export const secureStorage: StateStorage = {
   setItem: (key, value) => SecureStore.setItem(key, value),
   removeItem: (key) => SecureStore.deleteItemAsync(key),
 };
+
+/** Nothing but the app writes to a phone's store, so there is nothing to hear. */
+export function watchSecureStorage(_key: string, _onChange: () => void): () => void {
+  return () => {};
+}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { refreshQueries } from '@/api/queryCache';
 import { SignedInOnly } from '@/components/account/SignedInOnly';
 import { CouponsTab } from '@/components/coupons/CouponsTab';
 import { DonationsTab } from '@/components/donations/DonationsTab';
@@ -13,13 +14,18 @@ const TABS: TopTab<ActivityTab>[] = [
 ];
 
 export function ActivityScreen({ navigation, route }: TabProps<'Activity'>): ReactElement {
+  function open(tab: ActivityTab): void {
+    navigation.setParams({ tab });
+    void refreshQueries();
+  }
+
   return (
     <SignedInOnly
       icon="receipt-outline"
       title="Your giving, in one place"
       message="Sign in to see your donations, volunteer pledges and coupons."
     >
-      <TopTabs tabs={TABS} value={route.params?.tab} onChange={(tab) => navigation.setParams({ tab })} />
+      <TopTabs tabs={TABS} value={route.params?.tab} onChange={open} />
     </SignedInOnly>
   );
 }

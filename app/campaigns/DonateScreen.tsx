@@ -7,7 +7,7 @@ import type { ScreenProps } from '@/types/navigation';
 export function DonateScreen({ route }: ScreenProps<'Donate'>): ReactElement {
   return (
     <Loader query={useCampaign(route.params.campaignId)}>
-      {(campaign) => <DonateForm campaign={campaign} />}
+      {(campaign) => <DonateForm campaign={campaign} amount={route.params.amount} />}
     </Loader>
   );
 }

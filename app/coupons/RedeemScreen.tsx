@@ -10,7 +10,7 @@ import { useOffline } from '@/stores/offline';
 export function RedeemScreen(): ReactElement {
   const offline = useOffline();
   const [typed, setTyped] = useState('');
-  const { redeem, busy, coupon, error, retry, next } = useRedemption();
+  const { redeem, busy, tried, coupon, error, retry, next } = useRedemption();
 
   function startNext(): void {
     // A refused code stays, as it may only need one letter mending.
@@ -22,12 +22,16 @@ export function RedeemScreen(): ReactElement {
     const footer = (
       <>
         {retry && <Button label="Try again" disabled={offline} onPress={retry} />}
-        <Button variant={retry ? 'outline' : 'primary'} label="Next coupon" onPress={startNext} />
+        <Button
+          variant={retry ? 'outline' : 'primary'}
+          label={coupon ? 'Next coupon' : 'Try another code'}
+          onPress={startNext}
+        />
       </>
     );
     return (
       <Screen footer={footer}>
-        <RedemptionResult coupon={coupon} refusal={error} />
+        <RedemptionResult coupon={coupon} refusal={error} code={tried} />
       </Screen>
     );
   }

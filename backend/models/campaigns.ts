@@ -28,7 +28,9 @@ export function toCampaignSummary(campaign: Row<'campaigns'> & { orgName: string
 /** Selects, as one value, the campaign whose id is in that column of the outer query. */
 export function campaignRef(idColumn: string): RawBuilder<CampaignRef> {
   return sql`(
-    select json_build_object('id', c.id, 'orgId', o.id, 'orgName', o.name, 'title', c.title, 'timeZone', c.time_zone)
+    select json_build_object(
+      'id', c.id, 'orgId', o.id, 'orgName', o.name, 'type', c.type, 'title', c.title, 'timeZone', c.time_zone
+    )
     from campaigns c join profiles o on o.id = c.org_id
     where c.id = ${sql.ref(idColumn)}
   )`;

@@ -31,7 +31,7 @@ export function EmailStep({ lastEmail }: { lastEmail: string }): ReactElement {
       <SignInIntro
         icon="heart"
         title={expired ? 'Please sign in again' : purposeOf(intent)}
-        message="We will e-mail you a one-time link. No password is needed, and new accounts start here too."
+        message={`We will e-mail you a one-time link. ${expired ? 'Use it to carry on where you were: going back signs you out.' : 'No password is needed, and new accounts start here too.'}`}
       />
       <FormText
         form={form}

@@ -2,6 +2,7 @@ import { CAMPAIGN_TYPES, raisesMoney, type Campaign, type CampaignType, type Org
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { publishCampaign, saveCampaign } from '@/api/campaigns';
+import { DraftNotice } from '@/components/account/DraftNotice';
 import { AreaEditor } from '@/components/areas/AreaEditor';
 import { Button } from '@/components/ui/Button';
 import { FormChoice, FormText } from '@/components/ui/FormFields';
@@ -49,6 +50,7 @@ export function CampaignForm({ org, campaign }: { org: Org; campaign?: Campaign 
   const isDraft = !campaign || campaign.state === 'draft';
   return (
     <FormScreen form={form} footer={<PublishButtons form={form} isDraft={isDraft} />}>
+      <DraftNotice kind="org" profile={org} />
       <FormChoice
         form={form}
         name="type"
@@ -92,7 +94,7 @@ export function CampaignForm({ org, campaign }: { org: Org; campaign?: Campaign 
         />
         <TimeZoneField value={timeZone} onChange={(zone) => form.set('timeZone', zone)} />
       </Section>
-      {!raisesMoney(type) && <RoleFields form={form} />}
+      {!raisesMoney(type) && <RoleFields form={form} initial={defaults.roles} />}
       <Section title="Where people find it">
         <AreaEditor
           single

@@ -1,4 +1,4 @@
-import { isOver, type Campaign } from '@goodround/contract';
+import { hasVolunteersToCome, isOver, type Campaign } from '@goodround/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -10,14 +10,25 @@ import { useAction } from '@/hooks/useAction';
 import { useOffline } from '@/stores/offline';
 
 export function OrganizerActions({
-  campaign: { id, state, raisedCents },
+  campaign: { id, state, raisedCents, roles },
 }: {
   campaign: Campaign;
 }): ReactElement | null {
   const navigation = useNavigation();
   const offline = useOffline();
   const publishing = useAction(() => publishCampaign(id));
-  if (isOver(state)) return null;
+  if (isOver(state)) {
+    return hasVolunteersToCome(roles) ? (
+      <ConfirmButton
+        compact
+        label="Call off the remaining shifts"
+        question="Call off the remaining shifts?"
+        message="Pledges for shifts not yet begun are cancelled, and their volunteers are told."
+        confirmLabel="Yes, call them off"
+        act={() => cancelCampaign(id)}
+      />
+    ) : null;
+  }
   const closing = raisedCents > 0 ? 'End early' : 'Cancel campaign';
   return (
     <View className="gap-2">

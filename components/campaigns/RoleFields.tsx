@@ -1,11 +1,12 @@
-import { MAX_ROLES } from '@goodround/contract';
+import { dayHasPassed, formatDay, MAX_ROLES } from '@goodround/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FormChoice, FormText } from '@/components/ui/FormFields';
+import { Notice } from '@/components/ui/Notice';
 import { Section } from '@/components/ui/Section';
 import type { Form } from '@/hooks/useCheckedForm';
-import { newRole, type CampaignValues, type TimeDraft } from '@/utils/campaignValues';
+import { newRole, type CampaignValues, type RoleValues, type TimeDraft } from '@/utils/campaignValues';
 import { TimeField } from './TimeField';
 
 const MODES = [
@@ -14,10 +15,11 @@ const MODES = [
 ];
 
 function RoleCard({ form, index }: { form: Form<CampaignValues>; index: number }): ReactElement {
-  const { roles } = form.values;
+  const { roles, endAt, timeZone } = form.values;
   const role = roles[index]!;
   const name = `roles[${index}]` as const;
 
+  // Pledging closes with the campaign, so its end moves out to take in a later shift.
   // Most shifts end on the day they start, so the end follows until it is set apart.
   function setStart(shiftStart: TimeDraft): void {
     const follows = [role.shiftStart.day, ''].includes(role.shiftEnd.day);
@@ -26,6 +28,7 @@ function RoleCard({ form, index }: { form: Form<CampaignValues>; index: number }
       shiftStart,
       shiftEnd: follows ? { ...role.shiftEnd, day: shiftStart.day } : role.shiftEnd,
     });
+    if (shiftStart.day > endAt.day) form.set('endAt', { ...endAt, day: shiftStart.day });
   }
 
   return (
@@ -42,6 +45,14 @@ function RoleCard({ form, index }: { form: Form<CampaignValues>; index: number }
         value={role.shiftEnd}
         onChange={(shiftEnd) => form.set(name, { ...role, shiftEnd })}
         error={form.errorOf(`${name}.shiftEnd`)}
+      />
+      <Notice
+        tone="caution"
+        message={
+          role.shiftEnd.day && dayHasPassed(role.shiftEnd.day, timeZone)
+            ? 'That day is past, so nobody can pledge to this shift.'
+            : null
+        }
       />
       <FormText
         form={form}
@@ -72,12 +83,30 @@ function RoleCard({ form, index }: { form: Form<CampaignValues>; index: number }
   );
 }
 
-export function RoleFields({ form }: { form: Form<CampaignValues> }): ReactElement {
+interface RoleFieldsProps {
+  form: Form<CampaignValues>;
+  /** The roles as the form opened with them. */
+  initial: RoleValues[];
+}
+
+export function RoleFields({ form, initial }: RoleFieldsProps): ReactElement {
   const { roles } = form.values;
+  // Saving refuses to remove a shift that has pledges, and the other edits should not be lost for that.
+  const removed = initial.filter(({ id }) => id && !roles.some((role) => role.id === id));
   return (
     <Section title="Roles and shifts" hint="Shifts with the same title are shown together.">
       {roles.map((_, index) => (
         <RoleCard key={index} form={form} index={index} />
+      ))}
+      {removed.map((role) => (
+        <Button
+          key={role.id}
+          compact
+          variant="plain"
+          icon="arrow-undo-outline"
+          label={`Put back ${role.title}, ${formatDay(role.shiftStart.day)}`}
+          onPress={() => form.set('roles', [...roles, role])}
+        />
       ))}
       {roles.length < MAX_ROLES && (
         <Button

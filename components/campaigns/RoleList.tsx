@@ -1,8 +1,9 @@
-import { countOf, isOpen, type Campaign, type VolunteerRole } from '@goodround/contract';
+import { countOf, isOpen, isOver, type Campaign, type VolunteerRole } from '@goodround/contract';
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FactsCard } from '@/components/ui/FactsCard';
+import { Pill } from '@/components/ui/Pill';
 import { Aside } from '@/components/ui/Prose';
 import { Section } from '@/components/ui/Section';
 import { openSignedIn } from '@/hooks/signInGate';
@@ -21,15 +22,23 @@ function Shift({ campaign, role }: { campaign: Campaign; role: VolunteerRole }):
   const offline = useOffline();
   const isOwn = useUser()?.orgId === campaign.orgId;
   const hasEnded = useHasPassed(role.shiftEnd);
+  const isPledged = campaign.pledgedRoleIds.includes(role.id);
   const when = describeShift(role, campaign.timeZone);
   return (
     <View className="flex-row items-center gap-3 border-t border-line pt-3">
       <View className="flex-1 gap-0.5">
         <Text className="text-sm font-medium text-ink">{when}</Text>
         <Aside>{describeWhere(role)}</Aside>
-        <Aside>{hasEnded ? 'This shift has ended.' : describeSlots(role)}</Aside>
+        <Aside>
+          {hasEnded
+            ? 'This shift has ended.'
+            : isOver(campaign.state)
+              ? 'Pledging has closed.'
+              : describeSlots(role)}
+        </Aside>
       </View>
-      {isOpen(campaign.state) && !hasEnded && !isOwn && (
+      {isPledged && <Pill tone="good" icon="checkmark" label="Pledged" />}
+      {isOpen(campaign.state) && !hasEnded && !isOwn && !isPledged && (
         <Button
           compact
           label="Pledge"

@@ -1,34 +1,24 @@
-import { describeTerms } from '@goodround/contract';
-import { useNavigation } from '@react-navigation/native';
+import { describeTerms, isRedeemable } from '@goodround/contract';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { PagedList } from '@/components/ui/PagedList';
-import { StatePill } from '@/components/ui/StatePill';
 import { useOwnList } from '@/hooks/ownLists';
 import { describeDeal } from '@/utils/labels';
+import { CouponPill } from './CouponPill';
+import { ShowCouponButton } from './ShowCouponButton';
 
 export function CouponsTab(): ReactElement {
-  const navigation = useNavigation();
   return (
     <PagedList
       list={useOwnList('coupons')}
-      renderItem={({ id, state, offer }) => (
+      renderItem={(coupon) => (
         <ItemRow
-          title={describeDeal(offer)}
-          subtitle={`${offer.text}\n${describeTerms(offer)}`}
-          pills={<StatePill state={state} />}
+          title={describeDeal(coupon.offer)}
+          subtitle={`${coupon.offer.text}\n${describeTerms(coupon.offer)}`}
+          pills={<CouponPill coupon={coupon} />}
         >
-          {state === 'issued' && (
-            <Button
-              compact
-              variant="secondary"
-              icon="qr-code-outline"
-              label="Show coupon"
-              onPress={() => navigation.navigate('Coupon', { id })}
-            />
-          )}
+          {isRedeemable(coupon) && <ShowCouponButton id={coupon.id} />}
         </ItemRow>
       )}
       empty={

@@ -1,7 +1,8 @@
-import { offerTermsSchema, typedDollarsField, type Campaign } from '@goodround/contract';
+import { offerTermsSchema, typedDollarsField, type Campaign, type Sponsor } from '@goodround/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { offerCoupon } from '@/api/sponsorships';
+import { DraftNotice } from '@/components/account/DraftNotice';
 import { FormChoice, FormDateTime, FormText } from '@/components/ui/FormFields';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { Subject } from '@/components/ui/Prose';
@@ -16,7 +17,7 @@ const KINDS = [
 
 const schema = offerTermsSchema(typedDollarsField);
 
-export function OfferForm({ campaign }: { campaign: Campaign }): ReactElement {
+export function OfferForm({ campaign, sponsor }: { campaign: Campaign; sponsor: Sponsor }): ReactElement {
   const navigation = useNavigation<ScreenProps<'OfferCoupon'>['navigation']>();
   const sendOnce = useIdempotencyKey();
   const form = useCheckedForm({
@@ -45,6 +46,7 @@ export function OfferForm({ campaign }: { campaign: Campaign }): ReactElement {
         title={campaign.title}
         aside={`${campaign.orgName} approves your offer first. Its terms are then fixed, though you can withdraw it.`}
       />
+      <DraftNotice kind="sponsor" profile={sponsor} />
       <FormText form={form} name="text" label="Discount text" placeholder="Any large pizza, dine-in only" />
       <FormChoice form={form} name="kind" label="Kind of discount" options={KINDS} />
       <FormText
@@ -67,7 +69,7 @@ export function OfferForm({ campaign }: { campaign: Campaign }): ReactElement {
         name="maxRedemptions"
         label="Maximum redemptions"
         inputMode="numeric"
-        hint="More coupons may be issued. You honor the first this many."
+        hint="You never honor more than this, however many coupons are issued."
       />
       <FormDateTime
         form={form}

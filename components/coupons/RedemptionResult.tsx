@@ -8,10 +8,11 @@ import { TONES } from '@/utils/theme';
 interface RedemptionResultProps {
   coupon: Coupon | undefined;
   refusal: string | undefined;
+  code: string | undefined;
 }
 
 /** Large enough to read across a counter. */
-export function RedemptionResult({ coupon, refusal }: RedemptionResultProps): ReactElement {
+export function RedemptionResult({ coupon, refusal, code }: RedemptionResultProps): ReactElement {
   const { color, tint } = TONES[coupon ? 'good' : 'danger'];
   return (
     <View
@@ -24,6 +25,11 @@ export function RedemptionResult({ coupon, refusal }: RedemptionResultProps): Re
       <Text className="text-center text-2xl font-bold" style={{ color }}>
         {coupon ? 'Redeemed' : refusal}
       </Text>
+      {!coupon && (
+        <Text numberOfLines={2} className="max-w-full text-center text-lg text-ink">
+          {code}
+        </Text>
+      )}
       {coupon && (
         <>
           <Text className="text-center text-5xl font-bold leading-tight text-ink">

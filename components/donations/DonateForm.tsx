@@ -1,4 +1,11 @@
-import { formatCents, formatCentsShort, GIFT_RANGE, giftQualifies, type Campaign } from '@goodround/contract';
+import {
+  formatCents,
+  formatCentsPlain,
+  formatCentsShort,
+  GIFT_RANGE,
+  giftQualifies,
+  type Campaign,
+} from '@goodround/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -19,10 +26,16 @@ import { describeEarning } from '@/utils/labels';
 
 const SUGGESTED_CENTS = [1000, 2500, 5000, 10_000];
 
-export function DonateForm({ campaign }: { campaign: Campaign }): ReactElement {
+export function DonateForm({
+  campaign,
+  amount = '25',
+}: {
+  campaign: Campaign;
+  amount?: string;
+}): ReactElement {
   const navigation = useNavigation<ScreenProps<'Donate'>['navigation']>();
   const offline = useOffline();
-  const form = useDonateForm(campaign.id, (donation) => {
+  const form = useDonateForm(campaign.id, amount, (donation) => {
     navigation.replace('Donation', { id: donation.id });
     openCheckout(donation);
   });
@@ -50,7 +63,7 @@ export function DonateForm({ campaign }: { campaign: Campaign }): ReactElement {
             key={suggested}
             label={formatCentsShort(suggested)}
             selected={suggested === cents}
-            onPress={() => form.set('amount', String(suggested / 100))}
+            onPress={() => form.set('amount', formatCentsPlain(suggested))}
             className="grow"
           />
         ))}

@@ -1,8 +1,17 @@
-import { formatCents, formatDate, formatTaxId, type Donation } from '@goodround/contract';
+import {
+  formatCents,
+  formatCentsPlain,
+  formatDate,
+  formatTaxId,
+  isRedeemable,
+  type Donation,
+} from '@goodround/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { CouponPill } from '@/components/coupons/CouponPill';
 import { OfferCard } from '@/components/coupons/OfferCard';
+import { ShowCouponButton } from '@/components/coupons/ShowCouponButton';
 import { Button } from '@/components/ui/Button';
 import { FactsCard } from '@/components/ui/FactsCard';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -49,7 +58,9 @@ export function DonationDetails({ donation }: { donation: Donation }): ReactElem
         <Button
           label="Try again"
           disabled={offline}
-          onPress={() => navigation.replace('Donate', { campaignId })}
+          onPress={() =>
+            navigation.replace('Donate', { campaignId, amount: formatCentsPlain(donation.amountCents) })
+          }
         />
       )}
       <Button
@@ -69,11 +80,7 @@ export function DonationDetails({ donation }: { donation: Donation }): ReactElem
       <Notice tone={tone} message={donation.failureReason} />
       {donation.coupons.map((coupon) => (
         <OfferCard key={coupon.id} offer={coupon.offer} earnedBy="You earned this coupon">
-          <Button
-            compact
-            label="Show coupon"
-            onPress={() => navigation.navigate('Coupon', { id: coupon.id })}
-          />
+          {isRedeemable(coupon) ? <ShowCouponButton id={coupon.id} /> : <CouponPill coupon={coupon} />}
         </OfferCard>
       ))}
       <FactsCard
@@ -98,7 +105,7 @@ export function DonationDetails({ donation }: { donation: Donation }): ReactElem
           providerRef !== null && { icon: 'receipt-outline', label: 'Transaction ID', value: providerRef },
         ]}
       />
-      <Aside>{donation.taxStatement}</Aside>
+      <Aside>{state === 'succeeded' && donation.taxStatement}</Aside>
     </Screen>
   );
 }

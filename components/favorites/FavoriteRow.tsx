@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { useAction } from '@/hooks/useAction';
 import { useOffline } from '@/stores/offline';
+import { outlastDoubleTap } from '@/utils/outlastDoubleTap';
 import { DETAIL_SCREENS } from '@/utils/screenNames';
 import { colors } from '@/utils/theme';
 
@@ -29,7 +30,7 @@ export function FavoriteRow({ favorite }: { favorite: Favorite }): ReactElement 
   const offline = useOffline();
   const swipeable = useRef<SwipeableMethods>(null);
   const isSwiping = useRef(false);
-  const removal = useAction(() => removeFavorite(favorite));
+  const removal = useAction(() => outlastDoubleTap(removeFavorite(favorite)));
   useEffect(() => {
     if (removal.error) swipeable.current?.close();
   }, [removal.error]);

@@ -2,13 +2,10 @@ import { formatCents, type Org, type ProfileKind, type Sponsor } from '@goodroun
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Text, View } from 'react-native';
-import { publishProfile } from '@/api/profiles';
-import { Button } from '@/components/ui/Button';
+import { DraftNotice } from '@/components/account/DraftNotice';
 import { MenuRow } from '@/components/ui/MenuRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
-import { useAction } from '@/hooks/useAction';
-import { useOffline } from '@/stores/offline';
 import { DETAIL_SCREENS, EDITOR_SCREENS } from '@/utils/screenNames';
 import { ProfileHeading } from './ProfileHeading';
 
@@ -23,8 +20,6 @@ interface ConsoleProps {
 /** What the two consoles share: the profile's standing, its own rows, and its credit. */
 export function Console({ kind, profile, notices, children }: ConsoleProps): ReactElement {
   const navigation = useNavigation();
-  const offline = useOffline();
-  const publishing = useAction(() => publishProfile(kind, profile.id));
   const owedCents = 'feesOwedCents' in profile ? profile.feesOwedCents : 0;
   return (
     <Screen canvas flush>
@@ -35,23 +30,10 @@ export function Console({ kind, profile, notices, children }: ConsoleProps): Rea
           message={
             profile.status === 'suspended'
               ? 'This profile is suspended, so nobody can find it. Contact the people who run this service.'
-              : publishing.error
+              : null
           }
         />
-        <Notice
-          tone="caution"
-          message={
-            profile.status === 'draft' ? 'This is a draft. Nobody can find it until you publish.' : null
-          }
-        >
-          <Button
-            compact
-            label="Publish"
-            busy={publishing.busy}
-            disabled={offline}
-            onPress={publishing.run}
-          />
-        </Notice>
+        <DraftNotice kind={kind} profile={profile} />
         {notices}
       </View>
       {children}

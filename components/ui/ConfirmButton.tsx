@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useAction } from '@/hooks/useAction';
 import { useOffline } from '@/stores/offline';
+import { outlastDoubleTap } from '@/utils/outlastDoubleTap';
 import { Button, type ButtonProps } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
 
@@ -21,7 +22,10 @@ export function ConfirmButton({
 }: ConfirmButtonProps): ReactElement {
   const offline = useOffline();
   const [asking, setAsking] = useState(false);
-  const action = useAction(act, () => setAsking(false));
+  const action = useAction(
+    () => outlastDoubleTap(act()),
+    () => setAsking(false),
+  );
   return (
     <>
       <Button variant="outline" disabled={offline} {...button} onPress={() => setAsking(true)} />

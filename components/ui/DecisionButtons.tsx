@@ -1,10 +1,11 @@
 import type { Decision } from '@goodround/contract';
-import Joi from 'joi';
+import type Joi from 'joi';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAction } from '@/hooks/useAction';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useOffline } from '@/stores/offline';
+import { outlastDoubleTap } from '@/utils/outlastDoubleTap';
 import { Button } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
 import { FormText } from './FormFields';
@@ -33,11 +34,11 @@ export function DecisionButtons({
 }: DecisionButtonsProps): ReactElement {
   const offline = useOffline();
   const [explaining, setExplaining] = useState(false);
-  const agree = useAction(yes);
+  const agree = useAction(() => outlastDoubleTap(yes()));
   const form = useCheckedForm({
     defaults: { reason: '' },
     schema: reasonSchema,
-    save: no,
+    save: (decision) => outlastDoubleTap(no(decision)),
     onDone: () => setExplaining(false),
   });
   return (

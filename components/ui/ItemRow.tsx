@@ -35,7 +35,7 @@ export function ItemRow({
       {leading}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-start gap-2">
-          <Text numberOfLines={3} className="flex-1 text-base font-semibold leading-5 text-ink">
+          <Text numberOfLines={3} className="min-w-0 flex-1 text-base font-semibold leading-5 text-ink">
             {title}
           </Text>
           {figure ? <Text className="text-sm font-semibold text-ink">{figure}</Text> : null}

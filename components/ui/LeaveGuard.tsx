@@ -5,7 +5,8 @@ import {
   useRoute,
   type NavigationAction,
 } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { ConfirmSheet } from './ConfirmSheet';
 
 /** Asks before the screen closes on something typed and not saved. */
@@ -18,6 +19,14 @@ export function LeaveGuard({ dirty }: { dirty: boolean }): ReactElement {
     // The question can be seen only on its own screen, which a link may have covered.
     if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo(name, params));
   });
+  // A browser asks its own question before a reload or the tab's closing.
+  useEffect(() => {
+    if (!dirty || Platform.OS !== 'web') return;
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [dirty]);
+
   return (
     <ConfirmSheet
       visible={Boolean(leaving)}

@@ -26,6 +26,8 @@ function Unloaded({ query }: { query: Loadable<unknown> }): ReactElement {
     );
   }
   if (!query.error || query.isFetching) return <Spinner />;
+  if (isWithdrawn(query.error))
+    return <EmptyState icon="help-circle-outline" title="Not available" message={messageOf(query.error)} />;
   return (
     <EmptyState icon="alert-circle-outline" title="Could not load this" message={messageOf(query.error)}>
       <Button label="Try again" variant="secondary" onPress={query.refetch} />
