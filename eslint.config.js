@@ -33,7 +33,10 @@ module.exports = defineConfig([
   globalIgnores(['dist', '.data', '.expo', 'android', 'ios', 'test-results', 'expo-env.d.ts']),
   expo,
   {
-    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+    settings: {
+      'import/ignore': ['node_modules'],
+      'import/resolver': { typescript: { project: './tsconfig.json' } },
+    },
     rules: {
       'no-console': 'error',
       // TypeScript checks these, and far faster.
@@ -50,6 +53,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',
         {

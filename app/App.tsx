@@ -19,7 +19,7 @@ export function App(): ReactElement {
         <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
           <StatusBar style="dark" />
           {/* One for the whole window, so that no screen needs to know the height of what is above it. */}
-          <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          <KeyboardAvoidingView testID="window" behavior="padding" style={{ flex: 1 }}>
             <View className="w-full max-w-2xl flex-1 self-center">
               <OfflineBanner>
                 <ErrorBoundary onReset={() => setHasCrashed(true)}>

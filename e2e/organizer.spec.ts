@@ -1,5 +1,5 @@
-import sharp from 'sharp';
 import { newOrganizer, signUp } from '../backend/tests/support/builders';
+import { plainPng } from '../backend/tests/support/pictures';
 import { expect, test } from './support/fixtures';
 import {
   button,
@@ -150,12 +150,7 @@ test.describe(() => {
     await typePlace(page, 'Add a place you serve', 'Barre VT');
     await pick('broken.png', Buffer.from('not a picture'));
     await sees(page, 'not a picture that we can read');
-    await pick(
-      'shop.png',
-      await sharp({ create: { width: 3000, height: 2000, channels: 3, background: 'teal' } })
-        .png()
-        .toBuffer(),
-    );
+    await pick('shop.png', await plainPng(3000, 2000));
     await expect(button(page, 'Remove picture 1')).toBeEnabled();
     await tap(page, 'Publish');
     await sees(page, 'must point to one YouTube video');

@@ -1,193 +1,18 @@
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
-import sharp from 'sharp';
-import {
-  approvedOffer,
-  approvedPledge,
-  newOrganizer,
-  newSponsorManager,
-  offerInput,
-  publishCampaign,
-  publishVolunteering,
-  roleInput,
-  signUp,
-  startedRoleInput,
-  upload,
-} from '../backend/tests/support/builders';
-import { give, startGift } from '../backend/tests/support/gifts';
+import { populate, screensOf } from './support/everyScreen';
 import { expect, test } from './support/fixtures';
-import { askForMail, openAs, searchAt, sees, tap, typePlace } from './support/steps';
+import { findCoveredFields, findMisfits } from './support/layoutChecks';
+import { openAs, sees } from './support/steps';
 
 test.use({ sampleData: true });
 
-const LONG_NAME = 'Greater Washington County Neighbors Helping Neighbors Pantry';
-
-const UNBROKEN_TITLE = 'SaturdaySortAndPackAtTheOldGraniteShedsWarehouse';
-
-/** People whose lists and consoles all have something in them. */
-async function populate(url) {
-  const story = 'We share good food with anyone in central Vermont who asks.';
-  const organizer = await newOrganizer(url, {
-    name: LONG_NAME,
-    story,
-    contact: '12 Main St, Barre',
-    videoUrls: ['youtu.be/aqz-KE-bpKQ'],
-  });
-  const picture = await sharp({ create: { width: 900, height: 600, channels: 3, background: '#7aa874' } })
-    .png()
-    .toBuffer();
-  await organizer.patch(`/orgs/${organizer.org.id}`, {
-    imageUrls: [(await upload(organizer, picture)).body.url],
-  });
-  const manager = await newSponsorManager(url, { offerings: 'Wood-fired pizza.' });
-  const person = await signUp(url);
-  const campaign = await publishCampaign(organizer, { goalCents: 50_000, description: story });
-  const roles = [
-    startedRoleInput(),
-    roleInput(),
-    roleInput({ title: 'Caller', mode: 'virtual' }),
-    startedRoleInput({ title: 'Driver' }),
-  ];
-  const shifts = await publishVolunteering(organizer, roles, { title: UNBROKEN_TITLE });
-  await approvedOffer(manager, organizer, campaign);
-  await manager.post('/sponsorships', {
-    campaignId: shifts.id,
-    offer: offerInput({ kind: 'fixed', value: 500 }),
-  });
-  const pending = await startGift(person, campaign, 1000);
-  const gift = await give(person, campaign, 3741);
-  const pledge = await approvedPledge(person, organizer, shifts.roles[0]);
-  await person.post('/pledges', { roleId: shifts.roles[1].id, note: 'I can lift boxes.' });
-  await person.post(`/pledges/${(await approvedPledge(person, organizer, shifts.roles[3])).id}/report`, {
-    hours: 3,
-  });
-  for (const target of [
-    `org/${organizer.org.id}`,
-    `sponsor/${manager.sponsor.id}`,
-    `campaign/${campaign.id}`,
-  ])
-    await person.put(`/me/favorites/${target}`);
-  return { organizer, manager, person, campaign, shifts, gift, pending, pledge };
-}
-
-/** Each screen: its name, its path, words that show it has loaded, and any steps to get there. */
-function screensOf({ organizer, manager, person, campaign, shifts, gift, pending, pledge }) {
-  const search = (place) => (page) => searchAt(page, place);
-  const showMap = async (page) => {
-    await searchAt(page, '10001');
-    await tap(page, 'Map');
-    await page.getByRole('img', { name: 'Map of the results' }).waitFor();
-    await tap(page, 'Next result');
-  };
-  const drawAreas = async (page) => {
-    await typePlace(page, 'Add a place you serve', 'Schuyler County NY');
-    await typePlace(page, 'Add another place', 'Chemung County');
-    await typePlace(page, 'Would someone in ___ find us?', 'Ithaca NY');
-    await page.getByRole('img', { name: 'Map of your areas' }).evaluate((map) => map.scrollIntoView());
-  };
-  return {
-    guest: [
-      null,
-      ['discover-start', '/', 'Who serves your neighborhood?'],
-      ['discover', '/', 'Serves your area', search('10001')],
-      ['discover-map', '/', 'Rank 1 of', showMap],
-      ['discover-empty', '/', 'No activity here yet', search('Ely NV')],
-      ['discover-choices', '/', 'more than one Springfield', search('Springfield')],
-      ['nonprofit', `/orgs/${organizer.org.id}`, 'Winter shelves'],
-      ['sponsor', `/sponsors/${manager.sponsor.id}`, 'Winter shelves'],
-      ['campaign', `/campaigns/${campaign.id}`, 'Sponsor coupons'],
-      ['volunteering', `/campaigns/${shifts.id}`, 'Roles'],
-      ['not-found', `/campaigns/${manager.sponsor.id}`, 'We could not find that campaign'],
-      ['account-guest', '/account', 'Welcome, neighbor'],
-      ['favorites-guest', '/favorites', 'Keep your causes close'],
-      ['sign-in', '/sign-in', 'one-time link'],
-      ['sign-in-link', '/sign-in/link?token=abc', 'One tap to go'],
-      ['sign-in-code', '/sign-in', 'Check your e-mail', (page) => askForMail(page, person)],
-    ],
-    supporter: [
-      person,
-      ['welcome', '/welcome', 'Nice to meet you'],
-      ['donate', `/campaigns/${campaign.id}/donate`, 'This gift earns it'],
-      ['receipt', `/donations/${gift.id}`, 'Transaction ID'],
-      ['gift-pending', `/donations/${pending.id}`, 'Waiting for your payment'],
-      ['simulator', pending.approveUrl, 'This is a simulator'],
-      ['pledge', `/campaigns/${shifts.id}/pledge/${shifts.roles[2].id}`, 'Role and shift'],
-      ['report', `/pledges/${pledge.id}/report`, 'From 0.5 to 24'],
-      ['donations', '/activity', 'Succeeded'],
-      ['pledges', '/activity?tab=pledges', 'Report completion'],
-      ['coupons', '/activity?tab=coupons', 'Show coupon'],
-      ['coupon', `/coupons/${gift.coupons[0].id}`, 'Show this at the register'],
-      ['favorites', '/favorites', 'Swipe left'],
-      ['account', '/account', 'Sign out'],
-      ['settings', '/settings', 'Notifications'],
-      ['delete-account', '/settings', 'This cannot be undone', (page) => tap(page, 'Delete account')],
-      [
-        'new-nonprofit',
-        '/console/nonprofit/profile',
-        'Check the fields above',
-        (page) => tap(page, 'Publish'),
-      ],
-      ['area-editor', '/console/nonprofit/profile', 'outside', drawAreas],
-    ],
-    organizer: [
-      organizer,
-      ['nonprofit-console', '/console/nonprofit', '1 waiting'],
-      ['nonprofit-editor', '/console/nonprofit/profile', 'Reaches'],
-      ['ledger', '/console/credit/org', 'Sign-up credit'],
-      ['campaigns', '/console/nonprofit/campaigns', 'Winter shelves'],
-      ['own-campaign', `/campaigns/${campaign.id}`, 'End early'],
-      ['new-campaign', '/console/nonprofit/campaign', 'Reaches'],
-      ['campaign-editor', `/console/nonprofit/campaign?id=${shifts.id}`, 'Roles and shifts'],
-      ['pledge-queue', '/console/nonprofit/pledges', 'I can lift boxes'],
-      [
-        'decline',
-        '/console/nonprofit/pledges',
-        'They will read this',
-        (page) => tap(page, 'Decline Pat Lee'),
-      ],
-      ['completion-reports', '/console/nonprofit/reports', '3 hours'],
-      ['sponsorship-requests', '/console/nonprofit/sponsorships', '$5 off'],
-    ],
-    sponsor: [
-      manager,
-      ['sponsor-console', '/console/sponsor', 'Redeem a coupon'],
-      ['sponsor-editor', '/console/sponsor/profile', 'Reaches'],
-      ['upcoming', '/console/sponsor/campaigns', 'Offer coupon'],
-      ['offer', `/campaigns/${campaign.id}/offer`, 'Discount text'],
-      ['offers', '/console/sponsor/offers', '1 issued'],
-      ['redeem', '/console/sponsor/redeem', 'eight characters'],
-      [
-        'redeemed',
-        '/console/sponsor/redeem',
-        'Redeemed',
-        (page) => typePlace(page, 'Coupon code', gift.coupons[0].code),
-      ],
-    ],
-  };
-}
-
-/** Controls too small for a thumb, and text that runs off the side of the screen. */
-function findMisfits() {
-  const isShown = (element) =>
-    element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden=true]');
-  const slides = (element) =>
-    element && (getComputedStyle(element).overflowX === 'auto' || slides(element.parentElement));
-  const controls = [
-    ...document.querySelectorAll(
-      'button, input:not([role=switch]), textarea, [role=radio], [role=tab], [role=link]',
-    ),
-  ];
-  const small = controls
-    .filter(isShown)
-    .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44);
-  const clipped = [...document.querySelectorAll('[dir=auto], input')]
-    .filter((element) => isShown(element) && !slides(element))
-    .filter((element) => element.getBoundingClientRect().right > innerWidth + 1);
-  return [...small, ...clipped].map((element) => element.ariaLabel ?? element.textContent);
-}
+const SMALL_PHONE = { width: 320, height: 568 };
+// A phone shortens the app by its keyboard, which a shorter window stands in for.
+const KEYBOARD_HEIGHT = 260;
 
 for (const role of ['guest', 'supporter', 'organizer', 'sponsor']) {
-  test(`every screen of a ${role} is accessible, and fits 320 points with large text`, async ({
+  test(`every screen of a ${role} is accessible, and fits 320 points with a keyboard or large text`, async ({
     page,
     server,
   }) => {
@@ -222,12 +47,16 @@ for (const role of ['guest', 'supporter', 'organizer', 'sponsor']) {
         )
         .toEqual([]);
 
-      await page.setViewportSize({ width: 320, height: 568 });
+      const findsNone = (check) =>
+        expect
+          .configure({ soft: true })
+          .poll(() => page.evaluate(check), { message: name, timeout: 10_000 })
+          .toEqual([]);
+      await page.setViewportSize({ ...SMALL_PHONE, height: SMALL_PHONE.height - KEYBOARD_HEIGHT });
+      await findsNone(findCoveredFields);
+      await page.setViewportSize(SMALL_PHONE);
       await page.addStyleTag({ content: 'html { font-size: 130% }' });
-      await expect
-        .configure({ soft: true })
-        .poll(() => page.evaluate(findMisfits), { message: name, timeout: 3000 })
-        .toEqual([]);
+      await findsNone(findMisfits);
       await shoot('-small');
     }
   });

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { newOrganizer, publishCampaign, signUp } from '../backend/tests/support/builders';
 import { fill, openApp, sees, tap, typePlace, url } from './support/app';
 
@@ -45,4 +45,19 @@ test("the phone's own picker sets a date in the campaign's zone", async () => {
   await tap('Save changes');
   await sees(/May 31, 2031, 11:59 PM CDT/);
   expect((await organizer.get(`/campaigns/${id}`)).endAt).toBe('2031-06-01T04:59:00.000Z');
+});
+
+test('the app ends where the keyboard begins', async () => {
+  await openApp({ link: 'goodround://sign-in' });
+  await sees('E-mail me a link');
+  const frame = () => screen.getByTestId('window');
+  fireEvent(frame(), 'layout', {
+    persist() {},
+    nativeEvent: { layout: { x: 0, y: 0, width: 320, height: 568 } },
+  });
+  const shown = { endCoordinates: { screenX: 0, screenY: 308, width: 320, height: 260 } };
+  await act(async () =>
+    DeviceEventEmitter.emit(Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow', shown),
+  );
+  await waitFor(() => expect(frame()).toHaveStyle({ paddingBottom: 260 }));
 });

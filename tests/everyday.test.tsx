@@ -5,7 +5,7 @@ import { getItem } from 'expo-secure-store';
 import { Linking, Share } from 'react-native';
 import { pushService } from '@/api/pushService';
 import * as labels from '@/utils/labels';
-import { createClient, eventually, mailTo } from '../backend/tests/support/apiClient';
+import { createClient, mailTo } from '../backend/tests/support/apiClient';
 import {
   newEmail,
   newOrganizer,
@@ -14,6 +14,7 @@ import {
   secretsIn,
   signUp,
 } from '../backend/tests/support/builders';
+import { eventually } from '../backend/tests/support/eventually';
 import { give } from '../backend/tests/support/gifts';
 import { fill, openApp, sees, tap, url } from './support/app';
 

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import sharp from 'sharp';
 import { mailTo } from './support/apiClient';
 import {
   approvedOffer,
@@ -15,10 +14,10 @@ import {
   signUp,
   sponsoredCampaign,
   startedRoleInput,
-  upload,
 } from './support/builders';
 import { decide, give, startGift, visit } from './support/gifts';
 import { assertBooksBalance, tablesHolding } from './support/inspect';
+import { plainPng, upload } from './support/pictures';
 import { assertRefused, startTestServer } from './support/testServer';
 
 const { url, db, guest } = await startTestServer();
@@ -67,14 +66,7 @@ test("an organizer's profile, pictures and campaigns go, and receipts keep its n
     await signUp(url),
   ];
   const { email, org } = organizer;
-  const picture = (
-    await upload(
-      organizer,
-      await sharp({ create: { width: 9, height: 9, channels: 3, background: 'red' } })
-        .png()
-        .toBuffer(),
-    )
-  ).body.url;
+  const picture = (await upload(organizer, await plainPng())).body.url;
   await organizer.patch(`/orgs/${org.id}`, {
     paypalEmail: email,
     contact: email,

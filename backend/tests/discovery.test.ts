@@ -3,7 +3,6 @@ import { test } from 'node:test';
 import { sql } from 'kysely';
 import { restoreProfile, suspendProfile } from '../controllers/profiles/operator';
 import { tidyListings } from '../models/listings';
-import { eventually } from './support/apiClient';
 import {
   hoursFromNow,
   newOrganizer,
@@ -14,6 +13,7 @@ import {
   roleInput,
   signUp,
 } from './support/builders';
+import { eventually } from './support/eventually';
 import { give } from './support/gifts';
 import { assertInvalid, startTestServer } from './support/testServer';
 

@@ -4,26 +4,26 @@ import { MAX_IMAGE_BYTES } from '@goodround/contract';
 import { sql } from 'kysely';
 import sharp from 'sharp';
 import { deleteUnusedImages } from '../controllers/images';
-import { newOrganizer, signUp, upload } from './support/builders';
+import { newOrganizer, signUp } from './support/builders';
+import { plainPicture, plainPng, upload } from './support/pictures';
 import { assertInvalid, startTestServer } from './support/testServer';
 
 const { url, db, context } = await startTestServer();
 const organizer = await newOrganizer(url);
 
 // Made before the first upload, after which this process's sharp reads nothing but JPEG and PNG.
-const picture = (width, height) => sharp({ create: { width, height, channels: 3, background: 'teal' } });
-const sideways = await picture(3000, 2000)
+const sideways = await plainPicture(3000, 2000)
   .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '44/1 11/1 0/1' } })
   .withMetadata({ orientation: 6 })
   .jpeg()
   .toBuffer();
-const png = await picture(40, 30).png().toBuffer();
+const png = await plainPng(40, 30);
 const refusals = [
-  [await picture(40, 30).webp().toBuffer(), /JPEG or PNG/],
+  [await plainPicture(40, 30).webp().toBuffer(), /JPEG or PNG/],
   [Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'), /JPEG or PNG/],
   [Buffer.alloc(0), /empty/],
   [Buffer.concat([png, Buffer.alloc(MAX_IMAGE_BYTES)]), /10 MB or less/],
-  [await picture(20_000, 2).png().toBuffer(), /megapixels/],
+  [await plainPng(20_000, 2), /megapixels/],
   [png.subarray(0, png.length - 40), /damaged/],
 ];
 

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { eventually } from './support/apiClient';
 import {
   approvedPledge,
   orgInput,
@@ -8,6 +7,7 @@ import {
   publishVolunteering,
   roleInput,
 } from './support/builders';
+import { eventually } from './support/eventually';
 import { give } from './support/gifts';
 import { startSmtp } from './support/outsideServices';
 import { startTestServer } from './support/testServer';

@@ -3,14 +3,15 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
-import sharp from 'sharp';
 import { freePort } from '../../scripts/freePort';
 import { startCluster } from '../../scripts/postgresCluster';
-import { createClient, eventually } from './support/apiClient';
-import { orgInput, publishCampaign, upload } from './support/builders';
+import { createClient } from './support/apiClient';
+import { orgInput, publishCampaign } from './support/builders';
+import { eventually } from './support/eventually';
 import { decide, startGift } from './support/gifts';
 import { startIrsSite } from './support/irsSite';
 import { startPayPal, startSmtp } from './support/outsideServices';
+import { plainPng, upload } from './support/pictures';
 import { runAdmin, spawnServer } from './support/serverProcess';
 import { onlyOnPostgres } from './support/testDatabase';
 import { assertRefused } from './support/testServer';
@@ -72,9 +73,7 @@ test('two production processes', onlyOnPostgres, async (t) => {
   });
 
   await t.test('behave as one', async () => {
-    const png = await sharp({ create: { width: 9, height: 9, channels: 3, background: 'red' } })
-      .png()
-      .toBuffer();
+    const png = await plainPng();
     const { id } = await organizer.post(
       '/orgs',
       orgInput({ imageUrls: [(await upload(organizer, png)).body.url] }),

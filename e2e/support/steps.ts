@@ -1,5 +1,6 @@
-import { mailTo, eventually } from '../../backend/tests/support/apiClient';
+import { mailTo } from '../../backend/tests/support/apiClient';
 import { newEmail, secretsIn } from '../../backend/tests/support/builders';
+import { eventually } from '../../backend/tests/support/eventually';
 import { expect } from './fixtures';
 
 // Screens beneath the top one stay in the page, so only what is visible counts.

@@ -121,10 +121,3 @@ export async function completedPledge(volunteer, organizer, role, hours = 3) {
   await volunteer.post(`/pledges/${id}/report`, { hours });
   return organizer.post(`/pledges/${id}/confirm`);
 }
-
-/** Gives `{status, body}`. */
-export function upload(person, bytes, name = 'photo.jpg') {
-  const form = new FormData();
-  form.append('file', new Blob([bytes], { type: 'image/jpeg' }), name);
-  return person.attempt('POST', '/media', form);
-}

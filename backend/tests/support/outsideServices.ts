@@ -3,8 +3,9 @@ import express from 'express';
 import { simpleParser, type ParsedMail } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { createPayPalSimulator } from '../../demo/paypal';
-import { createClient, eventually } from './apiClient';
+import { createClient } from './apiClient';
 import { newEmail, secretsIn } from './builders';
+import { eventually } from './eventually';
 
 const portOf = (server) => server.address().port;
 
