@@ -1,6 +1,4 @@
-import Joi from 'joi';
 import type { CampaignRef } from './campaigns';
-import { lineField, SEPARATORS } from './fields';
 import { isUsedUp, type CouponOffer } from './sponsorships';
 
 export type CouponState = 'issued' | 'redeemed' | 'expired';
@@ -19,7 +17,3 @@ export interface Coupon {
 export function isRedeemable({ state, offer }: Coupon): boolean {
   return state === 'issued' && !isUsedUp(offer);
 }
-
-export const redemptionSchema = Joi.object<{ code: string }>({
-  code: lineField('Coupon code', 100).replace(SEPARATORS, '').uppercase().required(),
-});

@@ -1,8 +1,6 @@
-import Joi from 'joi';
-import { latitudeField, longitudeField, MAX_AREAS, type Area } from './areas';
-import { wholeNumberField } from './fields';
+import type { Area } from './areas';
 import type { Point } from './geo';
-import { limitField, type PageQuery } from './paging';
+import type { PageQuery } from './paging';
 
 export const DISCOVER_KINDS = ['nonprofits', 'sponsors', 'campaigns'] as const;
 export type DiscoverKind = (typeof DISCOVER_KINDS)[number];
@@ -30,28 +28,7 @@ export interface DiscoverItem {
   orgName: string | null;
 }
 
-const rankedPageFields = { cursor: Joi.string().max(200).empty('').label('Cursor'), limit: limitField };
-
-export const discoverQuerySchema = Joi.object<DiscoverQuery>({
-  kind: Joi.string()
-    .valid(...DISCOVER_KINDS)
-    .required()
-    .label('Kind'),
-  lat: latitudeField.required(),
-  lng: longitudeField.required(),
-  widen: Joi.number()
-    .valid(...WIDEN_STEPS)
-    .default(0)
-    .label('Widen'),
-  ...rankedPageFields,
-});
-
 /** Campaigns whose circle overlaps one of the signed-in sponsor's own, chosen by its position in `areas`. */
 export interface UpcomingQuery extends PageQuery {
   area: number;
 }
-
-export const upcomingQuerySchema = Joi.object<UpcomingQuery>({
-  area: wholeNumberField('Area', 0, MAX_AREAS - 1).default(0),
-  ...rankedPageFields,
-});

@@ -1,7 +1,5 @@
-import Joi from 'joi';
 import type { Coupon } from './coupons';
-import { idField } from './fields';
-import { centsField, type CentsRange } from './money';
+import type { CentsRange } from './money';
 
 export type PaymentMethod = 'wallet' | 'paypal';
 export type DonationState = 'pending' | 'succeeded' | 'failed' | 'refunded';
@@ -40,10 +38,3 @@ export interface Donation extends Omit<DonationInput, 'returnTo'> {
   /** The receipt's words on goods, services and deductibility, once there is a receipt. */
   taxStatement: string | null;
 }
-
-export const newDonationSchema = Joi.object<DonationInput>({
-  campaignId: idField('Campaign').required(),
-  amountCents: centsField('Amount', GIFT_RANGE).required(),
-  method: Joi.string().valid('wallet', 'paypal').required().label('Payment method'),
-  returnTo: Joi.string().valid('web', 'app').label('Return to'),
-});

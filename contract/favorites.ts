@@ -1,6 +1,3 @@
-import Joi from 'joi';
-import { idField } from './fields';
-
 export const TARGET_TYPES = ['org', 'sponsor', 'campaign'] as const;
 export type TargetType = (typeof TARGET_TYPES)[number];
 
@@ -16,11 +13,3 @@ export interface Favorite extends Target {
   /** Null on all but campaigns. */
   orgName: string | null;
 }
-
-export const targetSchema = Joi.object<Target>({
-  targetType: Joi.string()
-    .valid(...TARGET_TYPES)
-    .required()
-    .label('Target type'),
-  targetId: idField('Target').required(),
-});

@@ -1,5 +1,3 @@
-import Joi from 'joi';
-import { areasSchema, type Area } from './areas';
 import type { Point } from './geo';
 
 export interface Place extends Point {
@@ -19,10 +17,6 @@ export interface PlaceAnswer {
 
 export const MAX_PLACE_TEXT_LENGTH = 200;
 
-export const placeQuerySchema = Joi.object<{ q: string }>({
-  q: Joi.string().allow('').max(MAX_PLACE_TEXT_LENGTH).default('').label('Place'),
-});
-
 export interface Coverage {
   zipCount: number;
   largestTowns: string[];
@@ -31,5 +25,3 @@ export interface Coverage {
   summary: string;
   warnings: { areaIndex: number; message: string }[];
 }
-
-export const coverageRequestSchema = Joi.object<{ areas: Area[] }>({ areas: areasSchema.required() });

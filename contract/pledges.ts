@@ -1,9 +1,7 @@
-import Joi from 'joi';
 import type { CampaignRef, VolunteerRole } from './campaigns';
-import { idField, paragraphsField, parsedField } from './fields';
-import { pageFields, type PageQuery } from './paging';
+import type { PageQuery } from './paging';
 
-const PLEDGE_STATES = [
+export const PLEDGE_STATES = [
   'pending',
   'approved',
   'declined',
@@ -61,46 +59,8 @@ export interface CompletionReport {
   note?: string;
 }
 
-const pledgeNoteField = paragraphsField('Note', 1000).allow('');
-
-export const newPledgeSchema = Joi.object<PledgeInput>({
-  roleId: idField('Role').required(),
-  note: pledgeNoteField,
-});
-
 export const HOURS_RANGE = { min: 0.5, max: 24 };
-
-const HOURS_ADVICE = `must be from ${HOURS_RANGE.min} to ${HOURS_RANGE.max}, with at most two decimals`;
-
-// Two decimals keep an hour's worth in whole cents.
-function readHours(text: string): number | null {
-  const digits = /^(\d*[.,]?\d{0,2}) ?(h|hrs?|hours?)?$/i.exec(text)?.[1];
-  const hours = Number(digits?.replace(',', '.'));
-  return hours >= HOURS_RANGE.min && hours <= HOURS_RANGE.max ? hours : null;
-}
-
-export const completionReportSchema = Joi.object<CompletionReport>({
-  hours: Joi.alternatives()
-    .conditional(Joi.string().allow(''), {
-      then: parsedField('Hours', HOURS_ADVICE, readHours),
-      otherwise: Joi.number().custom(
-        (hours: number, helpers) =>
-          readHours(String(hours)) ?? helpers.message({ custom: `Hours ${HOURS_ADVICE}` }),
-      ),
-    })
-    .required()
-    .label('Hours'),
-  note: pledgeNoteField,
-});
 
 export interface PledgeQueueQuery extends PageQuery {
   state: PledgeState;
 }
-
-export const pledgeQueueQuerySchema = Joi.object<PledgeQueueQuery>({
-  state: Joi.string()
-    .valid(...PLEDGE_STATES)
-    .default('pending')
-    .label('State'),
-  ...pageFields,
-});

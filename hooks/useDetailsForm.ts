@@ -1,4 +1,4 @@
-import { displayNameField, homeZipField } from '@goodround/contract';
+import { displayNameField, homeZipField } from '@goodround/contract/schemas';
 import Joi from 'joi';
 import { editUser } from '@/api/account';
 import { useUser } from '@/stores/session';

@@ -1,4 +1,5 @@
-import { check, GIFT_RANGE, typedDollarsField, type Donation, type PaymentMethod } from '@goodround/contract';
+import { check, GIFT_RANGE, type Donation, type PaymentMethod } from '@goodround/contract';
+import { typedDollarsField } from '@goodround/contract/schemas';
 import Joi from 'joi';
 import { createDonation } from '@/api/donations';
 import { RETURN_TO } from '@/utils/checkout';

@@ -1,13 +1,12 @@
 import {
   formatTaxId,
-  newOrgSchema,
-  newSponsorSchema,
   type Org,
   type OrgInput,
   type ProfileKind,
   type Sponsor,
   type SponsorInput,
 } from '@goodround/contract';
+import { newOrgSchema, newSponsorSchema } from '@goodround/contract/schemas';
 import { useState } from 'react';
 import { refreshUser } from '@/api/account';
 import { publishProfile, saveProfile } from '@/api/profiles';

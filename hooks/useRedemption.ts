@@ -1,4 +1,5 @@
-import { check, redemptionSchema, type Coupon } from '@goodround/contract';
+import { check, type Coupon } from '@goodround/contract';
+import { redemptionSchema } from '@goodround/contract/schemas';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useRef, useState } from 'react';
 import { isRefusal } from '@/api/apiError';

@@ -1,4 +1,5 @@
-import { check, radiusField, type Area, type Place } from '@goodround/contract';
+import { check, type Area, type Place } from '@goodround/contract';
+import { radiusField } from '@goodround/contract/schemas';
 import { circleAt } from './mapFrame';
 
 /** A circle in a form, whose radius is text while it is being typed. */

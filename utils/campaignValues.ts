@@ -2,16 +2,15 @@ import {
   formatCentsPlain,
   fromWallTime,
   GOAL_RANGE,
-  newCampaignSchema,
   raisesMoney,
   toWallTime,
-  typedDollarsField,
   type Area,
   type Campaign,
   type CampaignType,
   type RoleInput,
   type WallTime,
 } from '@goodround/contract';
+import { newCampaignSchema, typedDollarsField } from '@goodround/contract/schemas';
 import { addDays } from 'date-fns/addDays';
 import type { AreaDraft } from './areaDrafts';
 import { deviceTimeZone } from './deviceTimeZone';

@@ -1,4 +1,4 @@
-import { decisionSchema } from '@goodround/contract';
+import { decisionSchema } from '@goodround/contract/schemas';
 import type { ReactElement } from 'react';
 import { movePledge } from '@/api/pledges';
 import { QueueList } from '@/components/pledges/QueueList';

@@ -1,4 +1,5 @@
-import { decisionSchema, type Pledge } from '@goodround/contract';
+import type { Pledge } from '@goodround/contract';
+import { decisionSchema } from '@goodround/contract/schemas';
 import type { ReactElement } from 'react';
 import { movePledge } from '@/api/pledges';
 import { QueueList } from '@/components/pledges/QueueList';

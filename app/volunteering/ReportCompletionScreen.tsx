@@ -1,4 +1,5 @@
-import { completionReportSchema, HOURS_RANGE } from '@goodround/contract';
+import { HOURS_RANGE } from '@goodround/contract';
+import { completionReportSchema } from '@goodround/contract/schemas';
 import type { ReactElement } from 'react';
 import { getPledge, movePledge } from '@/api/pledges';
 import { FormText } from '@/components/ui/FormFields';

@@ -1,5 +1,6 @@
 import { open } from 'node:fs/promises';
-import { areasSchema, centsField, check, lineField, taxIdField, type Area } from '@goodround/contract';
+import { check, type Area } from '@goodround/contract';
+import { areasSchema, centsField, lineField, taxIdField } from '@goodround/contract/schemas';
 import { subDays } from 'date-fns';
 import Joi from 'joi';
 import { sql } from 'kysely';

@@ -1,4 +1,4 @@
-import { signInProofSchema, signInRequestSchema, userChangesSchema } from '@goodround/contract';
+import { signInProofSchema, signInRequestSchema, userChangesSchema } from '@goodround/contract/schemas';
 import { Router } from 'express';
 import { deleteAccount } from '../controllers/account/deleteAccount';
 import { editUser, readUser } from '../controllers/account/me';

@@ -1,4 +1,4 @@
-import { campaignChangesSchema, newCampaignSchema, pageQuerySchema } from '@goodround/contract';
+import { campaignChangesSchema, newCampaignSchema, pageQuerySchema } from '@goodround/contract/schemas';
 import { Router } from 'express';
 import { listOpenCampaigns, listSponsoredCampaigns, readCampaign } from '../controllers/campaigns/readCampaign';
 import { cancelCampaign, createCampaign, editCampaign, publishCampaign } from '../controllers/campaigns/writeCampaign';

@@ -1,4 +1,4 @@
-import { pageQuerySchema, pledgeQueueQuerySchema, sponsorshipsQuerySchema, upcomingQuerySchema } from '@goodround/contract';
+import { pageQuerySchema, pledgeQueueQuerySchema, sponsorshipsQuerySchema, upcomingQuerySchema } from '@goodround/contract/schemas';
 import { Router } from 'express';
 import { listOwnCampaigns } from '../controllers/campaigns/readCampaign';
 import { listPledgeQueue } from '../controllers/pledges/readPledges';

@@ -1,4 +1,4 @@
-import { pageQuerySchema, redemptionSchema } from '@goodround/contract';
+import { pageQuerySchema, redemptionSchema } from '@goodround/contract/schemas';
 import { Router } from 'express';
 import { listOwnCoupons, readOwnCoupon, redeemCoupon } from '../controllers/coupons';
 import { forUser, idempotencyKey } from '../middlewares/guards';

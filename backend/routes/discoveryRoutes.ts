@@ -1,4 +1,4 @@
-import { coverageRequestSchema, discoverQuerySchema, placeQuerySchema, pointSchema } from '@goodround/contract';
+import { coverageRequestSchema, discoverQuerySchema, placeQuerySchema, pointSchema } from '@goodround/contract/schemas';
 import { Router } from 'express';
 import { discover } from '../controllers/discovery';
 import { forAnyone } from '../middlewares/guards';

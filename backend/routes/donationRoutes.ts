@@ -1,4 +1,4 @@
-import { newDonationSchema, pageQuerySchema } from '@goodround/contract';
+import { newDonationSchema, pageQuerySchema } from '@goodround/contract/schemas';
 import { Router } from 'express';
 import { createDonation } from '../controllers/donations/createDonation';
 import { listOwnDonations, readDonation } from '../controllers/donations/readDonations';

@@ -1,4 +1,4 @@
-import { pageQuerySchema, targetSchema } from '@goodround/contract';
+import { pageQuerySchema, targetSchema } from '@goodround/contract/schemas';
 import { Router } from 'express';
 import { validated } from '../config/refusal';
 import { addFavorite, listFavorites, removeFavorite } from '../controllers/favorites';

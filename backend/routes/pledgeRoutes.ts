@@ -1,4 +1,4 @@
-import { completionReportSchema, decisionSchema, newPledgeSchema, pageQuerySchema } from '@goodround/contract';
+import { completionReportSchema, decisionSchema, newPledgeSchema, pageQuerySchema } from '@goodround/contract/schemas';
 import { Router } from 'express';
 import { listOwnPledges, readPledge } from '../controllers/pledges/readPledges';
 import { approvePledge, cancelPledge, confirmPledge, createPledge, declinePledge, disputePledge, reportPledge } from '../controllers/pledges/writePledges';

@@ -1,4 +1,4 @@
-import { newOrgSchema, newSponsorSchema, orgChangesSchema, sponsorChangesSchema } from '@goodround/contract';
+import { newOrgSchema, newSponsorSchema, orgChangesSchema, sponsorChangesSchema } from '@goodround/contract/schemas';
 import { Router } from 'express';
 import { uploadImage } from '../controllers/images';
 import { readOrg, readSponsor } from '../controllers/profiles/readProfile';

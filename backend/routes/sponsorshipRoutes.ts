@@ -1,4 +1,4 @@
-import { newSponsorshipSchema, optionalDecisionSchema } from '@goodround/contract';
+import { newSponsorshipSchema, optionalDecisionSchema } from '@goodround/contract/schemas';
 import { Router } from 'express';
 import { approveSponsorship, declineSponsorship, offerCoupon, withdrawSponsorship } from '../controllers/sponsorships';
 import { forUser, idempotencyKey } from '../middlewares/guards';

@@ -1,4 +1,5 @@
-import { SIGN_IN_MINUTES, signInCodeField } from '@goodround/contract';
+import { SIGN_IN_MINUTES } from '@goodround/contract';
+import { signInCodeField } from '@goodround/contract/schemas';
 import Joi from 'joi';
 import { useState, type ReactElement } from 'react';
 import { Linking, View } from 'react-native';

@@ -1,4 +1,5 @@
-import { APP_NAME, signInRequestSchema } from '@goodround/contract';
+import { APP_NAME } from '@goodround/contract';
+import { signInRequestSchema } from '@goodround/contract/schemas';
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { FormText } from '@/components/ui/FormFields';

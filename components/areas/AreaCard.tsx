@@ -1,4 +1,5 @@
-import { areaSchema, check, MAX_RADIUS_MILES, MIN_RADIUS_MILES } from '@goodround/contract';
+import { check, MAX_RADIUS_MILES, MIN_RADIUS_MILES } from '@goodround/contract';
+import { areaSchema } from '@goodround/contract/schemas';
 import Slider from '@react-native-community/slider';
 import { useRef, type ReactElement } from 'react';
 import { Pressable, Text, View } from 'react-native';

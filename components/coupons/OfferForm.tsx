@@ -1,4 +1,5 @@
-import { offerTermsSchema, typedDollarsField, type Campaign, type Sponsor } from '@goodround/contract';
+import type { Campaign, Sponsor } from '@goodround/contract';
+import { offerTermsSchema, typedDollarsField } from '@goodround/contract/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { offerCoupon } from '@/api/sponsorships';

@@ -1,4 +1,4 @@
-import { optionalDecisionSchema } from '@goodround/contract';
+import { optionalDecisionSchema } from '@goodround/contract/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { listSponsorships, moveSponsorship } from '@/api/sponsorships';

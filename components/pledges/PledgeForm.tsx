@@ -1,4 +1,5 @@
-import { newPledgeSchema, type Campaign } from '@goodround/contract';
+import type { Campaign } from '@goodround/contract';
+import { newPledgeSchema } from '@goodround/contract/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Pressable, Text, View } from 'react-native';

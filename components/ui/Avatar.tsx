@@ -1,9 +1,9 @@
 import type { TargetType } from '@goodround/contract';
 import { Image } from 'expo-image';
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { AVATAR_GRADIENTS, colors, type Gradient } from '@/utils/theme';
+import { GradientBox } from './GradientBox';
 import { Icon, type IconName } from './Icon';
 
 interface AvatarProps {
@@ -36,7 +36,7 @@ export function Avatar({ name, imageUrl, icon, kind = 'person', size = 56 }: Ava
   return (
     <View aria-hidden className="overflow-hidden" style={box}>
       {/* The initials lie beneath the picture, and show while it loads or if it cannot. */}
-      <LinearGradient
+      <GradientBox
         colors={gradientOf(name)}
         style={{ flex: 1, alignItems: 'center', justifyContent: 'center' }}
       >
@@ -51,7 +51,7 @@ export function Avatar({ name, imageUrl, icon, kind = 'person', size = 56 }: Ava
             {initialsOf(name)}
           </Text>
         )}
-      </LinearGradient>
+      </GradientBox>
       {imageUrl ? (
         <Image
           source={imageUrl}

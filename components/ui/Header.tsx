@@ -1,8 +1,8 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HEADER_GRADIENT } from '@/utils/theme';
+import { GradientBox } from './GradientBox';
 import { IconButton } from './IconButton';
 
 interface HeaderProps {
@@ -14,7 +14,7 @@ interface HeaderProps {
 export function Header({ title, onBack, right }: HeaderProps): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
-    <LinearGradient colors={HEADER_GRADIENT} style={{ paddingTop: top }}>
+    <GradientBox colors={HEADER_GRADIENT} style={{ paddingTop: top }}>
       <View
         className={`min-h-14 flex-row items-center gap-1 border-b border-line pr-2 ${onBack ? 'pl-1' : 'pl-4'}`}
       >
@@ -29,6 +29,6 @@ export function Header({ title, onBack, right }: HeaderProps): ReactElement {
         </Text>
         {right}
       </View>
-    </LinearGradient>
+    </GradientBox>
   );
 }

@@ -2,23 +2,25 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import {
   check,
-  completionReportSchema,
   dayHasPassed,
-  emailField,
   formatCents,
   formatCentsShort,
   formatSpan,
   fromWallTime,
   GIFT_RANGE,
-  homeZipField,
   parseDollars,
+} from '@goodround/contract';
+import {
+  completionReportSchema,
+  emailField,
+  homeZipField,
   redemptionSchema,
   taxIdField,
   timeZoneField,
   typedDollarsField,
   videoLinkField,
   wholeNumberField,
-} from '@goodround/contract';
+} from '@goodround/contract/schemas';
 import fc from 'fast-check';
 
 const valueOf = (schema, input) => check(schema, input).value;

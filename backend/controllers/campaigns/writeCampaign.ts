@@ -1,11 +1,11 @@
 import {
-  campaignChangesSchema,
   hasVolunteersToCome,
   isOver,
   raisesMoney,
   type Campaign,
   type CampaignInput,
 } from '@goodround/contract';
+import { campaignChangesSchema } from '@goodround/contract/schemas';
 import { isPast } from 'date-fns';
 import { conflict, invalid, validated } from '../../config/refusal';
 import { currentRoles, stateOf } from '../../models/campaigns';

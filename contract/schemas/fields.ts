@@ -1,7 +1,8 @@
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import Joi from 'joi';
-import { withCommas } from './counts';
+import { withCommas } from '../counts';
+import { isId } from '../ids';
 
 // PostgreSQL cannot store NUL or half a surrogate pair, and no other control code belongs in prose.
 const UNPRINTABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\u007f\ud800-\udfff]/u;
@@ -42,12 +43,6 @@ export function emailField(label: string): Joi.StringSchema {
   return printable(Joi.string().trim().lowercase().max(254).label(label))
     .email({ tlds: false })
     .message('{#label} must look like pat@example.org');
-}
-
-const ID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
-
-export function isId(text: string): boolean {
-  return ID.test(text);
 }
 
 export function idField(label: string): Joi.StringSchema {
