@@ -13,7 +13,7 @@ import {
   roleInput,
   signUp,
 } from './support/builders';
-import { eventually } from './support/eventually';
+import { eventually, eventuallyPasses } from './support/eventually';
 import { give } from './support/gifts';
 import { assertInvalid, startTestServer } from './support/testServer';
 
@@ -117,7 +117,10 @@ test('a campaign leaves the list as it ends, before any job has run', async () =
   const organizer = await newOrganizer(url, { areas: [areaAt(48)] });
   const { id } = await publishCampaign(organizer, { startAt: hoursFromNow(1) });
   assert.equal((await search(48, 'campaigns')).length, 1);
-  await organizer.patch(`/campaigns/${id}`, { startAt: hoursFromNow(-1), endAt: hoursFromNow(2 / 3600) });
+  // On a busy machine the end can pass before its request is read, which is refused.
+  await eventuallyPasses(() =>
+    organizer.patch(`/campaigns/${id}`, { startAt: hoursFromNow(-1), endAt: hoursFromNow(2 / 3600) }),
+  );
   await eventually(async () => (await guest.get(`/campaigns/${id}`)).state === 'ended');
   assert.deepEqual(await search(48, 'campaigns'), []);
   assert.equal((await search(48))[0].openToGive, false);
