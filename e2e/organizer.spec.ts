@@ -87,7 +87,7 @@ test('check 3: publishing a volunteering campaign leaves the credit balance unch
   });
   await tap(page, 'Publish');
   await sees(page, 'Shift end must be after the start');
-  await expect(field(page, 'End date')).toHaveValue('2031-03-20');
+  await sees(page, 'This shift is after the campaign ends');
   await fill(page, { 'Shift start time': '10:00' });
   await tap(page, 'Publish');
   await sees(page, 'Thu, Mar 20, 2031, 10:00 AM – 12:00 PM CDT');

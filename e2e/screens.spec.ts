@@ -11,8 +11,8 @@ const SMALL_PHONE = { width: 320, height: 568 };
 // A phone shortens the app by its keyboard, which a shorter window stands in for.
 const KEYBOARD_HEIGHT = 260;
 
-for (const role of ['guest', 'supporter', 'organizer', 'sponsor']) {
-  test(`every screen of a ${role} is accessible, and fits 320 points with a keyboard or large text`, async ({
+for (const role of ['guest', 'supporter', 'newcomer', 'organizer', 'sponsor']) {
+  test(`every ${role}'s screen is accessible, and fits 320 points with a keyboard or large text`, async ({
     page,
     server,
   }) => {

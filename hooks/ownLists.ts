@@ -4,7 +4,7 @@ import { listCoupons } from '@/api/coupons';
 import { listDonations } from '@/api/donations';
 import { listPledges } from '@/api/pledges';
 import { queryClient, refreshQueries } from '@/api/queryCache';
-import { useSession } from '@/stores/session';
+import { isLive } from '@/stores/session';
 import { pagedQuery, usePagedList, type LoadPage, type PagedItems } from './usePagedList';
 
 interface OwnItems {
@@ -43,5 +43,5 @@ export function loadOwnLists(): void {
 /** For a change that the app did not make itself, which may have brought a coupon. */
 export function catchUp(): void {
   void refreshQueries();
-  if (useSession.getState().token) loadOwnLists();
+  if (isLive()) loadOwnLists();
 }

@@ -10,7 +10,7 @@ import {
   type Intent,
   type SavedRoute,
 } from '@/stores/pendingSignIn';
-import { beginSession, endSession, useSession } from '@/stores/session';
+import { beginSession, endSession, isLive, useSession } from '@/stores/session';
 import type { Destination } from '@/types/navigation';
 import { navigationRef, openRoutes } from '@/utils/navigationRef';
 
@@ -39,10 +39,9 @@ function showStack(stack: SavedRoute[]): void {
 
 /** Opens sign-in, to come back to this screen afterwards and carry out the intent. */
 export function openSignIn(intent?: Intent): void {
-  const { user, expired } = useSession.getState();
   forgetSignIn();
   rememberSignIn({ returnTo: currentStack(), intent });
-  navigationRef.navigate(user && !expired ? 'Welcome' : 'SignIn');
+  navigationRef.navigate(isLive() ? 'Welcome' : 'SignIn');
 }
 
 /** True for someone signed in. For a guest it opens sign-in, which carries out the intent afterwards. */
@@ -69,8 +68,7 @@ export function continueSignIn(): void {
 }
 
 export function continueIfSignedIn(): void {
-  const { user, expired } = useSession.getState();
-  if (isSigningIn() && user && !expired) continueSignIn();
+  if (isSigningIn() && isLive()) continueSignIn();
 }
 
 export async function sendSignInMail(email: string): Promise<void> {
@@ -85,8 +83,7 @@ export async function completeSignIn(proof: SignInProof): Promise<void> {
 
 /** Someone who backs out of sign-in goes on as a guest. */
 export function abandonSignIn(): void {
-  const { user, expired } = useSession.getState();
-  if (user && !expired) return;
+  if (isLive()) return;
   forgetSignIn();
   endSession();
 }

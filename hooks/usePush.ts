@@ -3,13 +3,13 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { pushService } from '@/api/pushService';
 import { useOffline } from '@/stores/offline';
-import { useSession } from '@/stores/session';
+import { isLive, useSession } from '@/stores/session';
 import { catchUp } from './ownLists';
 
 /** Registers a signed-in phone, and refreshes what is on screen when a push says that something changed. */
 export function usePush(): void {
   const needsToken = useSession(
-    ({ user, expired }) => Platform.OS !== 'web' && !expired && user?.pushToken === null,
+    (session) => Platform.OS !== 'web' && isLive(session) && session.user?.pushToken === null,
   );
   const offline = useOffline();
   useEffect(() => {

@@ -6,7 +6,7 @@ import { forgetQueries, refreshQueries } from '@/api/queryCache';
 import { useOffline } from '@/stores/offline';
 import { usePendingSignIn } from '@/stores/pendingSignIn';
 import { forgetPlaces } from '@/stores/places';
-import { followOtherTabs, useSession } from '@/stores/session';
+import { followOtherTabs, isLive, useSession } from '@/stores/session';
 import { navigationRef, openRoutes } from '@/utils/navigationRef';
 import { loadOwnLists } from './ownLists';
 import { continueIfSignedIn, isSigningIn, openSignIn } from './signInGate';
@@ -25,13 +25,14 @@ export function useSessionUpkeep(navigatorReady: boolean): void {
   const userId = useSession((session) => session.user?.id);
   const expired = useSession((session) => session.expired);
 
-  const canLoad = !useOffline() && Boolean(token) && !expired;
+  const hasSession = useSession(isLive);
+  const canLoad = !useOffline() && hasSession;
   const isRestoring = useIsRestoring();
 
   useQuery({
     queryKey: ['me'],
     queryFn: ({ signal }) => refreshUser(signal),
-    enabled: Boolean(token) && !expired,
+    enabled: hasSession,
     meta: { persist: false },
   });
 

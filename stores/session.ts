@@ -46,6 +46,11 @@ export function updateUser(user: User): void {
   if (useSession.getState().user?.id === user.id) useSession.setState({ user });
 }
 
+/** Whether someone is signed in, with a token that the server has not refused. */
+export function isLive({ user, expired } = useSession.getState()): boolean {
+  return user !== null && !expired;
+}
+
 /** Null for a guest. */
 export function useUser(): User | null {
   return useSession((session) => session.user);

@@ -32,17 +32,15 @@ export async function liveOffers(db: Db, campaign: Row<'campaigns'>): Promise<Co
     .filter((offer) => !isUsedUp(offer) && !dayHasPassed(offer.expiresAt, campaign.timeZone));
 }
 
-/** The ids of the public campaigns that a sponsor has backed: with an approved offer, or one that issued coupons. */
+/** The ids of the campaigns that a sponsor has backed: with an approved offer, or one that issued coupons. */
 export function sponsoredCampaigns(
   db: Db,
   sponsorId: string,
-): SelectQueryBuilder<Tables, 'sponsorships' | 'profiles', { campaignId: string }> {
+): SelectQueryBuilder<Tables, 'sponsorships', { campaignId: string }> {
   return db
     .selectFrom('sponsorships')
-    .innerJoin('profiles', 'profiles.id', 'sponsorships.orgId')
     .select('campaignId')
     .distinct()
     .where('sponsorId', '=', sponsorId)
-    .where('profiles.status', '=', 'published')
     .where((eb) => eb('state', '=', 'approved').or('issuedCount', '>', 0));
 }

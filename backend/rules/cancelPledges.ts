@@ -1,7 +1,7 @@
 import type { PledgeState } from '@goodround/contract';
 import type { Trx } from '../models/tables';
 import { notifyAll } from './notices';
-import { shiftCalledOff, type Shift } from './noticeTexts';
+import { pledgeCancelled, type Shift } from './noticeTexts';
 import { recountSlots } from './slots';
 
 /** Cancels a locked campaign's pledges to one role that are in those states, and tells their volunteers why. */
@@ -12,7 +12,7 @@ export async function cancelPledges(
   reason: string,
 ): Promise<void> {
   const pledges = trx.selectFrom('pledges').where('roleId', '=', shift.role.id).where('state', 'in', states);
-  await notifyAll(trx, pledges.select('userId'), shiftCalledOff(shift, reason));
+  await notifyAll(trx, pledges.select('userId'), pledgeCancelled(shift, reason));
   await trx
     .updateTable('pledges')
     .set({ state: 'cancelled', decisionReason: reason })

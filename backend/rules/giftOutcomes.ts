@@ -1,6 +1,7 @@
 import { formatCents, giftQualifies } from '@goodround/contract';
 import type { Updateable } from 'kysely';
 import { selectCoupons } from '../models/coupons';
+import { readGift } from '../models/donations';
 import type { Row, Tables, Trx } from '../models/tables';
 import { chargeFee, feeOn } from './fees';
 import { FAILURES, giftFailed, receipt, taxStatementFor } from './giftTexts';
@@ -16,7 +17,7 @@ export async function lockGift(trx: Trx, { id, campaignId }: Gift): Promise<Lock
   const locked = await lockCampaign(trx, campaignId);
   return {
     ...locked,
-    gift: await trx.selectFrom('donations').selectAll().where('id', '=', id).executeTakeFirstOrThrow(),
+    gift: await readGift(trx, id),
   };
 }
 

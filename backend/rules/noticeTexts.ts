@@ -67,8 +67,8 @@ export function shiftMoved(shift: Shift): Notice {
   );
 }
 
-export const shiftCalledOff = (shift: Shift, reason: string): Notice =>
-  toVolunteer('Shift cancelled', shift, `${reason}, so your pledge is cancelled.`);
+export const pledgeCancelled = (shift: Shift, reason: string): Notice =>
+  toVolunteer('Pledge cancelled', shift, `${reason}, so your pledge is cancelled.`);
 
 function describeOffer(offer: CouponOffer): string {
   return `${offer.text} (${describeDiscount(offer)})`;

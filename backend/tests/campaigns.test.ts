@@ -106,7 +106,7 @@ test('cancelling calls off shifts not yet begun, and leaves the rest to be repor
     [0, 1],
   );
   assert.equal((await volunteer.get(`/pledges/${future.id}`)).state, 'cancelled');
-  assert.ok((await subjects(volunteer)).includes('Shift cancelled: Later'));
+  assert.ok((await subjects(volunteer)).includes('Pledge cancelled: Later'));
   await volunteer.post(`/pledges/${begun.id}/report`, { hours: 2 });
   assert.equal((await organizer.post(`/pledges/${begun.id}/confirm`)).state, 'completed');
 });
@@ -120,7 +120,7 @@ test('a shift that outlasts its campaign can still be called off', async () => {
   assert.equal((await organizer.post(`/campaigns/${id}/cancel`)).state, 'ended');
   assert.equal((await volunteer.get(`/pledges/${pledge.id}`)).state, 'cancelled');
   assert.deepEqual((await volunteer.get(`/campaigns/${id}`)).pledgedRoleIds, []);
-  assert.ok((await subjects(volunteer)).includes('Shift cancelled: Sorter'));
+  assert.ok((await subjects(volunteer)).includes('Pledge cancelled: Sorter'));
   await assertRefused(organizer.attempt('POST', `/campaigns/${id}/cancel`), 409, /already ended/);
 });
 

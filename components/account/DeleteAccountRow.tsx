@@ -14,7 +14,8 @@ const REMOVED: Fact = {
 const NONPROFIT: Fact = {
   icon: 'people-outline',
   label: 'Your nonprofit',
-  value: 'Its profile and pictures are removed, and its campaigns end. Receipts keep its name.',
+  value:
+    'Its profile and pictures are removed, its campaigns end, and pledges and hours not yet confirmed are cancelled. Receipts keep its name.',
 };
 const SPONSOR: Fact = {
   icon: 'storefront-outline',

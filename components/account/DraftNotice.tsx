@@ -6,11 +6,12 @@ import { FieldError } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { useAction } from '@/hooks/useAction';
 import { useOffline } from '@/stores/offline';
+import { outlastDoubleTap } from '@/utils/outlastDoubleTap';
 
 /** Shown to the owner of a profile that is not yet published, with the way to publish it. */
 export function DraftNotice({ kind, profile }: { kind: ProfileKind; profile: Profile }): ReactElement | null {
   const offline = useOffline();
-  const publishing = useAction(() => publishProfile(kind, profile.id));
+  const publishing = useAction(() => outlastDoubleTap(publishProfile(kind, profile.id)));
   if (profile.status !== 'draft') return null;
   return (
     <Notice

@@ -8,6 +8,7 @@ import { ConfirmButton } from '@/components/ui/ConfirmButton';
 import { Notice } from '@/components/ui/Notice';
 import { useAction } from '@/hooks/useAction';
 import { useOffline } from '@/stores/offline';
+import { outlastDoubleTap } from '@/utils/outlastDoubleTap';
 
 export function OrganizerActions({
   campaign: { id, state, raisedCents, roles },
@@ -16,7 +17,7 @@ export function OrganizerActions({
 }): ReactElement | null {
   const navigation = useNavigation();
   const offline = useOffline();
-  const publishing = useAction(() => publishCampaign(id));
+  const publishing = useAction(() => outlastDoubleTap(publishCampaign(id)));
   if (isOver(state)) {
     return hasVolunteersToCome(roles) ? (
       <ConfirmButton

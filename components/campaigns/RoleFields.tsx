@@ -14,12 +14,22 @@ const MODES = [
   { value: 'virtual', label: 'Virtual' },
 ];
 
+/** Such a shift can be saved, but is more often a slip. */
+function doubtAbout(
+  { shiftStart, shiftEnd }: RoleValues,
+  { endAt, timeZone }: CampaignValues,
+): string | null {
+  if (shiftEnd.day && dayHasPassed(shiftEnd.day, timeZone))
+    return 'That day is past, so nobody can pledge to this shift.';
+  if (!endAt.day || shiftStart.day <= endAt.day) return null;
+  return 'This shift is after the campaign ends, when pledging closes. To keep it open, choose a later end above.';
+}
+
 function RoleCard({ form, index }: { form: Form<CampaignValues>; index: number }): ReactElement {
-  const { roles, endAt, timeZone } = form.values;
+  const { roles } = form.values;
   const role = roles[index]!;
   const name = `roles[${index}]` as const;
 
-  // Pledging closes with the campaign, so its end moves out to take in a later shift.
   // Most shifts end on the day they start, so the end follows until it is set apart.
   function setStart(shiftStart: TimeDraft): void {
     const follows = [role.shiftStart.day, ''].includes(role.shiftEnd.day);
@@ -28,7 +38,6 @@ function RoleCard({ form, index }: { form: Form<CampaignValues>; index: number }
       shiftStart,
       shiftEnd: follows ? { ...role.shiftEnd, day: shiftStart.day } : role.shiftEnd,
     });
-    if (shiftStart.day > endAt.day) form.set('endAt', { ...endAt, day: shiftStart.day });
   }
 
   return (
@@ -46,14 +55,7 @@ function RoleCard({ form, index }: { form: Form<CampaignValues>; index: number }
         onChange={(shiftEnd) => form.set(name, { ...role, shiftEnd })}
         error={form.errorOf(`${name}.shiftEnd`)}
       />
-      <Notice
-        tone="caution"
-        message={
-          role.shiftEnd.day && dayHasPassed(role.shiftEnd.day, timeZone)
-            ? 'That day is past, so nobody can pledge to this shift.'
-            : null
-        }
-      />
+      <Notice tone="caution" message={doubtAbout(role, form.values)} />
       <FormText
         form={form}
         name={`${name}.slots`}

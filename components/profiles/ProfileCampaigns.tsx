@@ -14,7 +14,7 @@ const WORDS = {
     title: 'Active campaigns',
     none: 'Nothing is open right now. Favorite them to hear when a campaign starts.',
   },
-  sponsor: { title: 'Sponsored campaigns', none: 'None yet.' },
+  sponsor: { title: 'Sponsored campaigns', none: 'None to show.' },
 };
 
 export function ProfileCampaigns({ kind, id }: { kind: ProfileKind; id: string }): ReactElement {

@@ -45,7 +45,7 @@ interface LoaderProps<T> {
   children: (data: T) => ReactNode;
 }
 
-/** A spinner, then the data, or why there is none and a retry. Data that could not be refreshed says so. */
+/** A spinner, then the data, or why there is none, with a retry where that could help. Stale data says so. */
 export function Loader<T>({ query, children }: LoaderProps<T>): ReactElement {
   const offline = useOffline();
   if (query.data === undefined || isWithdrawn(query.error)) return <Unloaded query={query} />;

@@ -21,7 +21,7 @@ export const signInProofSchema = Joi.object<SignInProof>({
 
 /** Takes ZIP+4, and four digits where a spreadsheet has dropped the leading zero. */
 export const homeZipField = parsedField('Home ZIP code', 'must be five digits', (text) =>
-  /^(\d{4}(?=$)|\d{5})(?:[\s-]*\d{4})?$/.exec(text)?.[1]?.padStart(5, '0'),
+  /^(\d{4}$|\d{5})(?: *\d{4})?$/.exec(text.replace(SEPARATORS, ' '))?.[1]?.padStart(5, '0'),
 );
 
 export const displayNameField = lineField('Display name', 60);

@@ -100,8 +100,8 @@ test('tax IDs, ZIP codes, e-mail addresses, hours and coupon codes are cleaned',
   assert.equal(valueOf(taxIdField, ' 00–1234567 '), '001234567');
   assert.equal(valueOf(taxIdField, '1234567'), undefined);
   assert.deepEqual(
-    ['05641-1234', '5641', '056411234', '564'].map((zip) => valueOf(homeZipField, zip)),
-    ['05641', '05641', '05641', undefined],
+    ['05641-1234', '5641', '056411234', '05641–1234', '564'].map((zip) => valueOf(homeZipField, zip)),
+    ['05641', '05641', '05641', '05641', undefined],
   );
   assert.equal(valueOf(emailField('E-mail'), ' Pat@Example.ORG '), 'pat@example.org');
   assert.deepEqual(

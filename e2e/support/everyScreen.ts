@@ -1,9 +1,11 @@
 import {
   approvedOffer,
   approvedPledge,
+  dayFromNow,
   newOrganizer,
   newSponsorManager,
   offerInput,
+  orgInput,
   publishCampaign,
   publishVolunteering,
   roleInput,
@@ -12,7 +14,7 @@ import {
 } from '../../backend/tests/support/builders';
 import { give, startGift } from '../../backend/tests/support/gifts';
 import { plainPng, upload } from '../../backend/tests/support/pictures';
-import { askForMail, searchAt, tap, typePlace } from './steps';
+import { askForMail, field, searchAt, tap, typePlace } from './steps';
 
 const LONG_NAME = 'Greater Washington County Neighbors Helping Neighbors Pantry';
 
@@ -32,7 +34,8 @@ export async function populate(url) {
     imageUrls: [(await upload(organizer, picture)).body.url],
   });
   const manager = await newSponsorManager(url, { offerings: 'Wood-fired pizza.' });
-  const person = await signUp(url);
+  const [person, drafter] = [await signUp(url), await signUp(url)];
+  await drafter.post('/orgs', orgInput());
   const campaign = await publishCampaign(organizer, { goalCents: 50_000, description: story });
   const roles = [
     startedRoleInput(),
@@ -59,11 +62,11 @@ export async function populate(url) {
     `campaign/${campaign.id}`,
   ])
     await person.put(`/me/favorites/${target}`);
-  return { organizer, manager, person, campaign, shifts, gift, pending, pledge };
+  return { organizer, manager, person, drafter, campaign, shifts, gift, pending, pledge };
 }
 
 /** Each screen: its name, its path, words that show it has loaded, and any steps to get there. */
-export function screensOf({ organizer, manager, person, campaign, shifts, gift, pending, pledge }) {
+export function screensOf({ organizer, manager, person, drafter, campaign, shifts, gift, pending, pledge }) {
   const search = (place) => (page) => searchAt(page, place);
   const showMap = async (page) => {
     await searchAt(page, '10001');
@@ -76,6 +79,13 @@ export function screensOf({ organizer, manager, person, campaign, shifts, gift, 
     await typePlace(page, 'Add another place', 'Chemung County');
     await typePlace(page, 'Would someone in ___ find us?', 'Ithaca NY');
     await page.getByRole('img', { name: 'Map of your areas' }).evaluate((map) => map.scrollIntoView());
+  };
+  const moveAndRemoveShifts = async (page) => {
+    await tap(page, 'Remove this shift');
+    await field(page, 'Shift start date').last().fill(dayFromNow(90));
+    await field(page, 'Shift start date')
+      .last()
+      .evaluate((input) => input.scrollIntoView());
   };
   return {
     guest: [
@@ -104,6 +114,7 @@ export function screensOf({ organizer, manager, person, campaign, shifts, gift, 
       ['gift-pending', `/donations/${pending.id}`, 'Waiting for your payment'],
       ['simulator', pending.approveUrl, 'This is a simulator'],
       ['pledge', `/campaigns/${shifts.id}/pledge/${shifts.roles[2].id}`, 'Role and shift'],
+      ['pledged', `/campaigns/${shifts.id}`, 'Pledged'],
       ['report', `/pledges/${pledge.id}/report`, 'From 0.5 to 24'],
       ['donations', '/activity', 'Succeeded'],
       ['pledges', '/activity?tab=pledges', 'Report completion'],
@@ -130,6 +141,12 @@ export function screensOf({ organizer, manager, person, campaign, shifts, gift, 
       ['own-campaign', `/campaigns/${campaign.id}`, 'End early'],
       ['new-campaign', '/console/nonprofit/campaign', 'Reaches'],
       ['campaign-editor', `/console/nonprofit/campaign?id=${shifts.id}`, 'Roles and shifts'],
+      [
+        'late-shift',
+        `/console/nonprofit/campaign?id=${shifts.id}`,
+        'after the campaign ends',
+        moveAndRemoveShifts,
+      ],
       ['pledge-queue', '/console/nonprofit/pledges', 'I can lift boxes'],
       [
         'decline',
@@ -140,6 +157,11 @@ export function screensOf({ organizer, manager, person, campaign, shifts, gift, 
       ['completion-reports', '/console/nonprofit/reports', '3 hours'],
       ['sponsorship-requests', '/console/nonprofit/sponsorships', '$5 off'],
     ],
+    newcomer: [
+      drafter,
+      ['draft-console', '/console/nonprofit', 'is a draft'],
+      ['draft-campaign', '/console/nonprofit/campaign', 'Reaches'],
+    ],
     sponsor: [
       manager,
       ['sponsor-console', '/console/sponsor', 'Redeem a coupon'],
@@ -148,6 +170,12 @@ export function screensOf({ organizer, manager, person, campaign, shifts, gift, 
       ['offer', `/campaigns/${campaign.id}/offer`, 'Discount text'],
       ['offers', '/console/sponsor/offers', '1 issued'],
       ['redeem', '/console/sponsor/redeem', 'eight characters'],
+      [
+        'refused',
+        '/console/sponsor/redeem',
+        'AAAA-AAAA',
+        (page) => typePlace(page, 'Coupon code', 'AAAA-AAAA'),
+      ],
       [
         'redeemed',
         '/console/sponsor/redeem',

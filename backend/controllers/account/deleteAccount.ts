@@ -1,5 +1,5 @@
 import { dayHasPassed, isOver, LIVE_PLEDGE_STATES, WITHDRAWABLE_STATES } from '@goodround/contract';
-import { campaignRef, currentRoles, stateOf } from '../../models/campaigns';
+import { campaignRef, stateOf } from '../../models/campaigns';
 import { relist } from '../../models/listings';
 import { offerRef } from '../../models/offers';
 import type { Row, Trx } from '../../models/tables';
@@ -46,8 +46,14 @@ async function closeOrg(trx: Trx, orgId: string): Promise<void> {
 
   // Nobody is left to run a shift or to confirm its hours.
   const unfinished = LIVE_PLEDGE_STATES.filter((state) => state !== 'completed');
+  const pledged = trx
+    .selectFrom('pledges')
+    .select('roleId')
+    .where('orgId', '=', orgId)
+    .where('state', 'in', unfinished);
+  const roles = await trx.selectFrom('roles').selectAll().where('id', 'in', pledged).execute();
   for (const campaign of await campaigns.selectAll().execute()) {
-    for (const role of await currentRoles(trx, campaign.id))
+    for (const role of roles.filter(({ campaignId }) => campaignId === campaign.id))
       await cancelPledges(trx, { campaign, role }, unfinished, 'The nonprofit closed its account');
     if (!isOver(stateOf(campaign))) await closeCampaign(trx, campaign);
   }

@@ -1,6 +1,7 @@
 import {
   isOver,
   LIVE_PLEDGE_STATES,
+  raisesMoney,
   SLOT_HOLDING_STATES,
   type Campaign,
   type CampaignSummary,
@@ -75,7 +76,8 @@ export async function readCampaign(
     orgVerified: org.verified,
     thumbnailUrl: thumbnailUrl(publicUrl, org.imageIds),
     ...(await rolesFor(db, id, org, viewerId)),
-    offers: isOver(stateOf(campaign)) ? [] : await liveOffers(db, campaign),
+    // Hours can still be confirmed, and earn a coupon, after the end.
+    offers: isOver(stateOf(campaign)) && raisesMoney(campaign.type) ? [] : await liveOffers(db, campaign),
     giftsClosedReason: giftsClosedReason(settings, org, campaign),
     paymentMethods: settings.WALLETS_ENABLED ? ['wallet', 'paypal'] : ['paypal'],
     favorited: await isFavorite(db, viewerId, id),
@@ -128,5 +130,9 @@ export async function listSponsoredCampaigns(
   viewerId?: string,
 ): Promise<Page<CampaignSummary>> {
   await visibleProfile(db, 'sponsor', sponsorId, viewerId);
-  return summaryPage(db, page, (all) => all.where('campaigns.id', 'in', sponsoredCampaigns(db, sponsorId)));
+  return summaryPage(db, page, (all) =>
+    all
+      .where('campaigns.id', 'in', sponsoredCampaigns(db, sponsorId))
+      .where('profiles.status', '=', 'published'),
+  );
 }

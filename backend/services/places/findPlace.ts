@@ -40,8 +40,6 @@ const partsOf = (text: string): string[][] =>
     .map(wordsOf)
     .filter((part) => part.length > 0);
 
-const hasDigit = (word: string): boolean => /\d/.test(word);
-
 export function placeOfZip(zip: string): Place | undefined {
   const [point] = zipsBeginning(zip, 1);
   return point?.zip === zip ? zipToPlace(point) : undefined;
@@ -51,23 +49,18 @@ function namedIn(parts: string[][]): Named | undefined {
   if (parts.length === 0) return undefined;
   const named = exactlyNamed(parts.flat(), parts.length > 1) ?? officiallyNamed(parts.flat());
   if (named) return named;
-  if (parts.flat().some(hasDigit)) return townOfAddress(parts);
+  if (parts.flat().some((word) => /\d/.test(word))) return townOfAddress(parts);
   // A town, its county and its state, or else a building, its town and its state.
   return parts.length > 2
     ? (exactlyNamed([...parts[0]!, ...parts.at(-1)!], true) ?? townOfAddress(parts))
     : undefined;
 }
 
-/** The state that the words are or end in. A street's last word, such as Ct or NE, may only look like one. */
-function stateIn(words: string[]): string | undefined {
-  if (words.length === 0 || words.some(hasDigit)) return undefined;
-  return stateCodeOf(words) ?? readingsOf(words)[0]!.state;
-}
-
 function findByZip(digits: string, rest: string[][]): PlaceAnswer {
   const zip = digits.padStart(5, '0');
   const place = placeOfZip(zip);
-  const state = stateIn(rest.flat());
+  // Only a state that stands alone counts, since `Elm Ct` and `near me` also end like one.
+  const state = stateCodeOf(rest.at(-1) ?? []);
   const namesakes = namedIn(rest)?.places ?? [];
   const completions = (digits === zip ? [] : zipsBeginning(digits, MAX_CHOICES).map(zipToPlace)).filter(
     (completion) => rest.length === 0 || completion.state === state,
