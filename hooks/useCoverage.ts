@@ -6,7 +6,7 @@ import { measureCoverage } from '@/api/discovery';
 const SETTLE_MS = 150;
 
 /** The coverage of unsaved circles, asked for once they have stood still for a moment. */
-export function useCoverage(areas: Area[]): { coverage: Coverage | undefined; isCurrent: boolean } {
+export function useCoverage(areas: Area[]): Coverage | undefined {
   const latest = JSON.stringify(areas);
   const [settled, setSettled] = useState(latest);
   useEffect(() => {
@@ -14,7 +14,7 @@ export function useCoverage(areas: Area[]): { coverage: Coverage | undefined; is
     return () => clearTimeout(timer);
   }, [latest]);
 
-  const { data, isPlaceholderData } = useQuery({
+  const { data } = useQuery({
     queryKey: ['coverage', settled],
     queryFn: ({ signal }) => measureCoverage(JSON.parse(settled) as Area[], signal),
     enabled: settled !== '[]',
@@ -22,8 +22,5 @@ export function useCoverage(areas: Area[]): { coverage: Coverage | undefined; is
     gcTime: 60_000,
     meta: { persist: false },
   });
-  return {
-    coverage: areas.length > 0 ? data : undefined,
-    isCurrent: settled === latest && !isPlaceholderData,
-  };
+  return areas.length > 0 ? data : undefined;
 }

@@ -18,7 +18,7 @@ test('the area editor fits a county, answers for unsaved circles, and publishes'
   fireEvent.press(screen.getByTestId('map'), {
     nativeEvent: { coordinate: { latitude: 42.09, longitude: -76.81 } },
   });
-  await sees('Near Elmira, NY');
+  await waitFor(() => expect(screen.getByLabelText('Area name')).toHaveDisplayValue('Near Elmira, NY'));
 
   await fill({ 'Radius (mi)': '4' });
   await sees(/from 5 to 200/);

@@ -1,5 +1,5 @@
 import { check, type Area, type Place } from '@goodround/contract';
-import { radiusField } from '@goodround/contract/schemas';
+import { areaSchema, radiusField } from '@goodround/contract/schemas';
 import { circleAt } from './mapFrame';
 
 /** A circle in a form, whose radius is text while it is being typed. */
@@ -13,6 +13,10 @@ export function drawableArea(draft: AreaDraft): Area | undefined {
   return radiusMiles === undefined
     ? undefined
     : { ...draft, label: draft.label.trim() || 'Unnamed area', radiusMiles };
+}
+
+export function faultIn(draft: AreaDraft): string | undefined {
+  return Object.values(check(areaSchema, draft).fields ?? {})[0];
 }
 
 export function areaOfPlace(place: Place): Area {

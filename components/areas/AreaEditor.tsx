@@ -10,6 +10,7 @@ import { useCoverage } from '@/hooks/useCoverage';
 import { areaOfPlace, drawableArea, type AreaDraft } from '@/utils/areaDrafts';
 import { circleAt, frameAround } from '@/utils/mapFrame';
 import { AreaCard } from './AreaCard';
+import { AreaChips } from './AreaChips';
 import { ReachCheck } from './ReachCheck';
 
 interface AreaEditorProps {
@@ -38,13 +39,12 @@ export function AreaEditor({ areas, onChange, single, error, onHold }: AreaEdito
   const live = drawable.map(({ area, index }) =>
     index === openIndex && slidingMiles ? { ...area, radiusMiles: slidingMiles } : area,
   );
-  const { coverage, isCurrent } = useCoverage(live);
-  const warningOf = (index: number): string | undefined =>
-    coverage?.warnings.find(({ areaIndex }) => drawable[areaIndex]?.index === index)?.message;
+  const coverage = useCoverage(live);
+  const open = areas[openIndex];
 
-  function change(index: number, changes: Partial<AreaDraft>): void {
+  function change(changes: Partial<AreaDraft>): void {
     setSlidingMiles(undefined);
-    onChange(areas.map((area, at) => (at === index ? { ...area, ...changes } : area)));
+    onChange(areas.map((area, at) => (at === openIndex ? { ...area, ...changes } : area)));
   }
 
   function add(place: Place): void {
@@ -53,15 +53,15 @@ export function AreaEditor({ areas, onChange, single, error, onHold }: AreaEdito
     setOpenIndex(kept.length);
   }
 
-  function remove(index: number): void {
-    onChange(areas.filter((_, at) => at !== index));
-    setOpenIndex(Math.max(0, index <= openIndex ? openIndex - 1 : openIndex));
+  function remove(): void {
+    onChange(areas.filter((_, at) => at !== openIndex));
+    setOpenIndex(Math.max(0, openIndex - 1));
   }
 
   // A place's name would no longer be true of it, but a name of the owner's own stays.
   async function moveTo(point: Point): Promise<void> {
-    const oldLabel = areas[openIndex]?.label;
-    change(openIndex, { centerLat: point.lat, centerLng: point.lng });
+    const oldLabel = open?.label;
+    change({ centerLat: point.lat, centerLng: point.lng });
     if (!PLACE_NAME.test(oldLabel ?? '')) return;
     const label = await namePoint(point);
     const isMoved = (area: AreaDraft): boolean =>
@@ -93,7 +93,7 @@ export function AreaEditor({ areas, onChange, single, error, onHold }: AreaEdito
           message={`That is the most areas a profile can have: ${MAX_AREAS}. Remove one to add another.`}
         />
       )}
-      {areas.length === 0 ? (
+      {!open ? (
         <FieldError error={error} />
       ) : (
         <>
@@ -109,21 +109,18 @@ export function AreaEditor({ areas, onChange, single, error, onHold }: AreaEdito
           <Text className="text-sm text-muted">
             Tap the map to move the circle. Its center is public, so keep it off a private address.
           </Text>
-          {areas.map((area, index) => (
-            <AreaCard
-              key={index}
-              area={area}
-              isOpen={index === openIndex}
-              slidingMiles={index === openIndex ? slidingMiles : undefined}
-              warning={isCurrent ? warningOf(index) : undefined}
-              onOpen={() => setOpenIndex(index)}
-              // The thumb moves at once, and the circle and the words follow without holding it up.
-              onSlide={(miles) => startTransition(() => setSlidingMiles(miles))}
-              onChange={(changes) => change(index, changes)}
-              onRemove={single ? undefined : () => remove(index)}
-            />
-          ))}
+          <AreaCard
+            key={openIndex}
+            area={open}
+            slidingMiles={slidingMiles}
+            // The thumb moves at once, and the circle and the words follow without holding it up.
+            onSlide={(miles) => startTransition(() => setSlidingMiles(miles))}
+            onChange={change}
+            onRemove={single ? undefined : remove}
+          />
           <Notice message={coverage?.summary} />
+          <Notice tone="caution" message={coverage?.warnings.map(({ message }) => message).join('\n')} />
+          {areas.length > 1 && <AreaChips areas={areas} openIndex={openIndex} onOpen={setOpenIndex} />}
           {live.length > 0 && <ReachCheck areas={live} place={checkedPlace} onPick={setCheckedPlace} />}
         </>
       )}
