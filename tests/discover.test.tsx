@@ -45,7 +45,12 @@ test("with location permitted, the map marks the results and draws the selected 
   expect(screen.UNSAFE_getByType('Circle').props.radius).toBeCloseTo(8046.72);
 
   fireEvent(screen.getByTestId('map'), 'panDrag');
-  fireEvent(screen.getByTestId('map'), 'regionChangeComplete', { latitude: 39.25, longitude: -114.89 });
+  fireEvent(screen.getByTestId('map'), 'regionChangeComplete', {
+    latitude: 39.25,
+    longitude: -114.89,
+    latitudeDelta: 1,
+    longitudeDelta: 1,
+  });
   await tap('Search here');
   await waitFor(() => expect(screen.getByLabelText('Location')).toHaveDisplayValue('Near Ely, NV'));
 });

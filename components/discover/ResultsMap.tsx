@@ -1,4 +1,4 @@
-import { centerOf, milesBetween, type DiscoverItem, type Point } from '@goodround/contract';
+import type { DiscoverItem, Point } from '@goodround/contract';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, Text, View } from 'react-native';
 import type { Search } from '@/api/discovery';
@@ -8,15 +8,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Loader } from '@/components/ui/Loader';
 import type { PagedItems } from '@/hooks/usePagedList';
 import { circleAt, frameAround } from '@/utils/mapFrame';
+import { resultMarkers } from './resultMarkers';
 import { ResultRow } from './ResultRow';
-
-/** The centre that the row's distance is measured to. */
-function markedCenter({ areas, distanceMiles }: DiscoverItem, point: Point): Point {
-  const misfit = (center: Point): number => Math.abs(milesBetween(point, center) - distanceMiles);
-  return areas.map(centerOf).reduce((best, center) => (misfit(center) < misfit(best) ? center : best));
-}
-
-const keyOfCenter = ({ lat, lng }: Point): string => `${lat},${lng}`;
 
 interface ResultsMapProps {
   search: Search;
@@ -33,34 +26,10 @@ export function ResultsMap({ search, list, empty, onSearchHere }: ResultsMapProp
   const position = items.findIndex(({ id }) => id === selectedId);
   const selected = items[position];
 
-  const ranksByCenter = new Map<string, { center: Point; ranks: number[] }>();
-  for (const [rank, item] of items.entries()) {
-    const center = markedCenter(item, search);
-    const ranks = ranksByCenter.get(keyOfCenter(center))?.ranks ?? [];
-    ranksByCenter.set(keyOfCenter(center), { center, ranks: [...ranks, rank] });
-  }
-  const markers = [...ranksByCenter].map(([key, { center, ranks }]) => {
-    const shown = ranks.includes(position) ? position : ranks[0]!;
-    const others = ranks.length - 1;
-    return {
-      ...center,
-      id: key,
-      text: others > 0 ? `${shown + 1}+` : String(shown + 1),
-      label: items[shown]!.name + (others > 0 ? `, and ${others} more here` : ''),
-      selected: shown === position,
-    };
-  });
-
   function select(rank: number): void {
     setSelectedId(items[rank]?.id);
     setPannedTo(undefined);
     if (rank >= items.length - 2) list.loadMore();
-  }
-
-  // Each press on a shared marker moves on to the next result there.
-  function pressMarker(key: string): void {
-    const { ranks } = ranksByCenter.get(key)!;
-    select(ranks[(ranks.indexOf(position) + 1) % ranks.length]!);
   }
 
   const farthest = Math.max(3, ...items.map(({ distanceMiles }) => distanceMiles));
@@ -74,9 +43,10 @@ export function ResultsMap({ search, list, empty, onSearchHere }: ResultsMapProp
           label="Map of the results"
           frame={frame}
           point={search}
-          markers={markers.reverse()}
+          markersAt={(miles) =>
+            resultMarkers({ items, searched: search, selectedRank: position, select }, miles)
+          }
           circles={selected?.areas}
-          onMarkerPress={pressMarker}
           onPanned={setPannedTo}
         />
         {pannedTo && (

@@ -1,6 +1,6 @@
 import { centerOf, METERS_PER_MILE, roundPoint, toRadians, type Point } from '@goodround/contract';
 import Constants, { ExecutionEnvironment } from 'expo-constants';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, type LatLng, type Region } from 'react-native-maps';
 import { Notice } from '@/components/ui/Notice';
@@ -19,6 +19,10 @@ function toRegion({ center, radiusMiles }: MapFrame): Region {
   return { ...toLatLng(center), latitudeDelta: Math.min(90, span), longitudeDelta };
 }
 
+function radiusOf({ latitude, latitudeDelta, longitudeDelta }: Region): number {
+  return (Math.min(latitudeDelta, longitudeDelta * Math.cos(toRadians(latitude))) * MILES_PER_DEGREE) / 2;
+}
+
 // Android's map ends the whole app where its key is missing. Expo Go brings its own.
 const lacksKey =
   Platform.OS === 'android' &&
@@ -29,13 +33,14 @@ export function AreaMap({
   label,
   frame,
   circles = [],
-  markers = [],
+  markersAt,
   point,
   fixed,
   ...events
 }: AreaMapProps): ReactElement {
   const map = useRef<MapView>(null);
   const wasDragged = useRef(false);
+  const [shownMiles, setShownMiles] = useState(frame.radiusMiles);
   const { lat, lng } = frame.center;
   useEffect(() => {
     map.current?.animateToRegion(toRegion({ center: { lat, lng }, radiusMiles: frame.radiusMiles }));
@@ -60,6 +65,7 @@ export function AreaMap({
       // Only Google's map says whether a move was a gesture, so the drag is noted here for both.
       onPanDrag={() => (wasDragged.current = true)}
       onRegionChangeComplete={(region) => {
+        setShownMiles(radiusOf(region));
         if (wasDragged.current) events.onPanned?.(fromLatLng(region));
         wasDragged.current = false;
       }}
@@ -79,14 +85,14 @@ export function AreaMap({
           <PointFace />
         </Marker>
       )}
-      {markers.map((marker) => (
+      {markersAt?.(shownMiles).map((marker) => (
         <Marker
           key={marker.id}
           coordinate={toLatLng(marker)}
           anchor={MIDDLE}
           zIndex={marker.selected ? 2 : 1}
           accessibilityLabel={marker.label}
-          onPress={() => events.onMarkerPress?.(marker.id)}
+          onPress={marker.onPress}
         >
           <MarkerFace {...marker} />
         </Marker>

@@ -14,6 +14,11 @@ export function MarkerFace({ text, selected }: MapMarker): ReactElement {
   );
 }
 
+/** Its halo is wider than a marker, and still shows where one lies on the point. */
 export function PointFace(): ReactElement {
-  return <View className="h-5 w-5 rounded-full border-[3px] border-surface bg-danger" />;
+  return (
+    <View className="h-11 w-11 items-center justify-center rounded-full bg-danger/25">
+      <View className="h-4 w-4 rounded-full border-2 border-surface bg-danger" />
+    </View>
+  );
 }

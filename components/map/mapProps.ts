@@ -8,6 +8,7 @@ export interface MapMarker extends Point {
   text: string;
   label: string;
   selected: boolean;
+  onPress: () => void;
 }
 
 export interface MapCircle extends Area {
@@ -21,12 +22,12 @@ export interface AreaMapProps {
   /** The map moves here whenever this changes. */
   frame: MapFrame;
   circles?: MapCircle[];
-  markers?: MapMarker[];
+  /** Given the radius in view, so that markers which would overlap can be joined. */
+  markersAt?: (radiusMiles: number) => MapMarker[];
   /** The searched point. */
   point?: Point;
   /** For a map that only illustrates, on a screen that scrolls. */
   fixed?: boolean;
-  onMarkerPress?: (id: string) => void;
   onPress?: (point: Point) => void;
   onPanned?: (center: Point) => void;
 }

@@ -9,7 +9,7 @@ import { pixelOf, projectionOf, type Size } from './projection';
 
 const COUNTIES_WITHIN_MILES = 250;
 const MAX_LABELS = 24;
-const LABEL = { fontSize: 11, fontFamily: 'system-ui, sans-serif', textAnchor: 'middle' } as const;
+const LABEL = { fontSize: 11, fontFamily: 'sans-serif', textAnchor: 'middle' } as const;
 
 interface Label {
   name: string;

@@ -26,7 +26,7 @@ export function OutlineMap({
   label,
   frame,
   circles = [],
-  markers = [],
+  markersAt,
   point,
   fixed,
   ...events
@@ -116,26 +116,28 @@ export function OutlineMap({
               </G>
             </Svg>
           </div>
-          {markers.filter(isInView).map((marker) => (
-            <Pressable
-              key={marker.id}
-              role="button"
-              aria-label={marker.label}
-              onPress={() => events.onMarkerPress?.(marker.id)}
-              className={`absolute h-11 w-11 items-center justify-center ${marker.selected ? 'z-20' : ''}`}
-              style={placed(marker)}
-            >
-              <MarkerFace {...marker} />
-            </Pressable>
-          ))}
           {point && (
             <View
-              className="pointer-events-none absolute z-10 h-11 w-11 items-center justify-center"
+              className="pointer-events-none absolute h-11 w-11 items-center justify-center"
               style={placed(point)}
             >
               <PointFace />
             </View>
           )}
+          {markersAt?.(view.radiusMiles)
+            .filter(isInView)
+            .map((marker) => (
+              <Pressable
+                key={marker.id}
+                role="button"
+                aria-label={marker.label}
+                onPress={marker.onPress}
+                className={`absolute h-11 w-11 items-center justify-center ${marker.selected ? 'z-20' : ''}`}
+                style={placed(marker)}
+              >
+                <MarkerFace {...marker} />
+              </Pressable>
+            ))}
         </>
       )}
       {!fixed && (
