@@ -1,4 +1,5 @@
 import type { Area } from './areas';
+import type { CampaignSummary } from './campaigns';
 import type { Point } from './geo';
 import type { PageQuery } from './paging';
 
@@ -11,6 +12,8 @@ export interface DiscoverQuery extends Point, PageQuery {
   kind: DiscoverKind;
   widen: number;
 }
+
+export type ListedCampaign = Pick<CampaignSummary, 'orgName' | 'type' | 'startAt' | 'endAt' | 'timeZone'>;
 
 export interface DiscoverItem {
   id: string;
@@ -25,7 +28,7 @@ export interface DiscoverItem {
   openToGive: boolean;
   openToVolunteer: boolean;
   /** Null on all but campaigns. */
-  orgName: string | null;
+  campaign: ListedCampaign | null;
 }
 
 /** Campaigns whose circle overlaps one of the signed-in sponsor's own, chosen by its position in `areas`. */

@@ -66,8 +66,9 @@ export interface Org extends Profile {
   taxFiling: TaxFiling | null;
   /** False until one sync with the IRS has finished. */
   filingsSynced: boolean;
-  /** This and the next two are given to the owner alone. */
+  /** This and the next three are given to the owner alone. */
   paypalEmail?: string | null;
+  feeBasisPoints?: number;
   feesOwedCents?: number;
   /** True while live gifts are held back for want of `verified`. */
   awaitingVerification?: boolean;

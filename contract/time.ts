@@ -42,11 +42,17 @@ export function formatMonth(month: string): string {
   return format(inZone(`${month}-01T00:00:00Z`, 'UTC'), 'MMM yyyy');
 }
 
+const TIME = 'h:mm a';
+const DAY_AND_TIME = `EEE, MMM d, yyyy, ${TIME}`;
+
+/** `Wed, Mar 20, 2030, 10:00 AM EDT`. */
+export function formatMoment(instant: Date | string, timeZone: string, pattern = DAY_AND_TIME): string {
+  return `${format(inZone(instant, timeZone), pattern)} ${tzName(timeZone, new Date(instant), 'short')}`;
+}
+
 /** `Wed, Mar 20, 2030, 10:00 AM – 1:00 PM EDT`, naming the second day only where it differs. */
 export function formatSpan(start: Date | string, end: Date | string, timeZone: string): string {
-  const dayAndTime = 'EEE, MMM d, yyyy, h:mm a';
   const sameDay = toWallTime(start, timeZone).day === toWallTime(end, timeZone).day;
-  const zoneName = tzName(timeZone, new Date(end), 'short');
-  const from = format(inZone(start, timeZone), dayAndTime);
-  return `${from} – ${format(inZone(end, timeZone), sameDay ? 'h:mm a' : dayAndTime)} ${zoneName}`;
+  const from = format(inZone(start, timeZone), DAY_AND_TIME);
+  return `${from} – ${formatMoment(end, timeZone, sameDay ? TIME : DAY_AND_TIME)}`;
 }

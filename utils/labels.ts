@@ -1,6 +1,7 @@
 import {
   describeDiscount,
   formatCentsShort,
+  formatDate,
   formatMiles,
   formatSpan,
   GIFT_RANGE,
@@ -11,6 +12,7 @@ import {
   type CampaignType,
   type CouponOffer,
   type DiscoverItem,
+  type ListedCampaign,
   type Org,
   type Pledge,
   type Sponsor,
@@ -19,6 +21,10 @@ import {
 
 export function formatPoints(points: number): string {
   return withCommas(points < 1000 ? points : Math.floor(points));
+}
+
+export function describeScore(points: number): string {
+  return points > 0 ? `${formatPoints(points)} pts` : 'New';
 }
 
 /** Why a result is in the list. */
@@ -42,6 +48,17 @@ export const CAMPAIGN_TYPE_LABELS: Record<CampaignType, string> = {
   coupon_night: 'Coupon night',
   volunteering: 'Volunteering',
 };
+
+/** Its start while that is to come, and then its end. */
+export function describeDates({ startAt, endAt, timeZone }: ListedCampaign): string {
+  return new Date(startAt) > new Date()
+    ? `From ${formatDate(startAt, timeZone)}`
+    : `Until ${formatDate(endAt, timeZone)}`;
+}
+
+export function describeFee({ feeBasisPoints = 0 }: Org): string {
+  return `Our fee is ${feeBasisPoints / 100}% of each gift, apart from PayPal's own. It comes from your credit first, and the rest is owed.`;
+}
 
 export function describeEarning({ minDonationCents }: CouponOffer, type: CampaignType): string {
   if (!raisesMoney(type)) return 'For completing a shift';

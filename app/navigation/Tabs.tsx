@@ -34,7 +34,7 @@ export function Tabs(): ReactElement {
         tabBarHideOnKeyboard: true,
         tabBarInactiveTintColor: colors.muted,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 16, fontWeight: '600' },
+        tabBarLabelStyle: { fontFamily: 'System', fontSize: 11, lineHeight: 16, fontWeight: '600' },
         tabBarStyle: { height: 58 + bottom },
       }}
     >

@@ -11,6 +11,7 @@ import { Aside } from '@/components/ui/Prose';
 import { usePagedList } from '@/hooks/usePagedList';
 import type { ScreenProps } from '@/types/navigation';
 import { deviceTimeZone } from '@/utils/deviceTimeZone';
+import { describeFee } from '@/utils/labels';
 
 export function LedgerScreen({ route }: ScreenProps<'Ledger'>): ReactElement {
   const kind = route.params.kind === 'sponsor' ? 'sponsor' : 'org';
@@ -37,8 +38,8 @@ export function LedgerScreen({ route }: ScreenProps<'Ledger'>): ReactElement {
                 ]}
               />
               <Aside>
-                {kind === 'org'
-                  ? 'The fee on each gift comes from your credit first, and the rest is owed. Volunteering is free, and nothing recurs.'
+                {'taxId' in profile
+                  ? `${describeFee(profile)} Volunteering is free, and nothing recurs.`
                   : 'Offering and redeeming coupons is free, and nothing recurs.'}
               </Aside>
             </View>

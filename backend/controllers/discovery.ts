@@ -28,7 +28,7 @@ export async function discover(
   const rows = await rankedPage(db, { ...query, after, limit: query.limit + 1 });
   const shown = rows.slice(0, query.limit);
   const items: DiscoverItem[] = [];
-  for (const [, score, , id, name, areas, coverId, takesGifts, takesPledges, verified, orgName] of shown) {
+  for (const [, score, , id, name, areas, coverId, takesGifts, takesPledges, verified, campaign] of shown) {
     const { matches, distanceMiles, milesOutside, areaLabel } = reachOf(areas, query, query.widen);
     // The index is generous by a hair, so the rule itself has the last word at a circle's edge.
     if (!matches) continue;
@@ -43,7 +43,7 @@ export async function discover(
       thumbnailUrl: coverId && imageUrl(publicUrl, coverId, 'small'),
       openToGive: takesGifts === true && !isAwaitingVerification(settings, { verified }),
       openToVolunteer: takesPledges === true,
-      orgName,
+      campaign,
     });
   }
   return { items, nextCursor: rows.length > shown.length ? toCursor(shown.at(-1)!) : null };

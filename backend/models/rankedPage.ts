@@ -1,4 +1,4 @@
-import type { Area, DiscoverQuery } from '@goodround/contract';
+import type { Area, DiscoverQuery, ListedCampaign } from '@goodround/contract';
 import { CompiledQuery } from 'kysely';
 import { KIND_CODES } from './listings';
 import type { Db } from './tables';
@@ -17,7 +17,7 @@ export type RankedRow = [
   takesGifts: boolean | null,
   takesPledges: boolean | null,
   verified: boolean,
-  orgName: string | null,
+  campaign: ListedCampaign | null,
 ];
 
 export type Search = Omit<DiscoverQuery, 'cursor'> & { after: Rank };

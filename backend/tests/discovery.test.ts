@@ -115,8 +115,13 @@ test('widening finds a circle that ends nearby, and says how far off it ends', a
 
 test('a campaign leaves the list as it ends, before any job has run', async () => {
   const organizer = await newOrganizer(url, { areas: [areaAt(48)] });
-  const { id } = await publishCampaign(organizer, { startAt: hoursFromNow(1) });
-  assert.equal((await search(48, 'campaigns')).length, 1);
+  const { id, orgName, type, startAt, endAt, timeZone } = await publishCampaign(organizer, {
+    startAt: hoursFromNow(1),
+  });
+  assert.deepEqual(
+    (await search(48, 'campaigns')).map(({ campaign }) => campaign),
+    [{ orgName, type, startAt, endAt, timeZone }],
+  );
   // On a busy machine the end can pass before its request is read, which is refused.
   await eventuallyPasses(() =>
     organizer.patch(`/campaigns/${id}`, { startAt: hoursFromNow(-1), endAt: hoursFromNow(2 / 3600) }),

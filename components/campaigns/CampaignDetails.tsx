@@ -1,4 +1,4 @@
-import { formatSpan, isOpen, raisesMoney, type Campaign } from '@goodround/contract';
+import { formatMoment, isOpen, raisesMoney, type Campaign } from '@goodround/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Pressable, Text, View } from 'react-native';
@@ -18,7 +18,7 @@ import { openSignedIn } from '@/hooks/signInGate';
 import { useOffline } from '@/stores/offline';
 import { useUser } from '@/stores/session';
 import { CAMPAIGN_TYPE_LABELS, describeArea, describeEarning, describeRaised } from '@/utils/labels';
-import { CAMPAIGN_ICONS } from './CampaignRow';
+import { CAMPAIGN_ICONS } from './CampaignAvatar';
 import { OrganizerActions } from './OrganizerActions';
 import { RoleList } from './RoleList';
 
@@ -100,9 +100,10 @@ export function CampaignDetails({ campaign }: { campaign: Campaign }): ReactElem
         facts={[
           {
             icon: 'calendar-outline',
-            label: 'Dates',
-            value: formatSpan(campaign.startAt, campaign.endAt, campaign.timeZone),
+            label: 'Start',
+            value: formatMoment(campaign.startAt, campaign.timeZone),
           },
+          { icon: 'flag-outline', label: 'End', value: formatMoment(campaign.endAt, campaign.timeZone) },
           {
             icon: 'location-outline',
             label: 'Area',

@@ -18,7 +18,7 @@ import {
   toCampaignInput,
   valuesOfCampaign,
 } from '@/utils/campaignValues';
-import { CAMPAIGN_TYPE_LABELS } from '@/utils/labels';
+import { CAMPAIGN_TYPE_LABELS, describeFee } from '@/utils/labels';
 import { RoleFields } from './RoleFields';
 import { TimeField } from './TimeField';
 import { TimeZoneField } from './TimeZoneField';
@@ -26,7 +26,7 @@ import { TimeZoneField } from './TimeZoneField';
 const TYPES = CAMPAIGN_TYPES.map((value) => ({ value, label: CAMPAIGN_TYPE_LABELS[value] }));
 
 const TYPE_HINTS: Record<CampaignType, string> = {
-  fundraising: 'People give toward a goal. The fee comes from your credit first.',
+  fundraising: 'People give toward a goal.',
   coupon_night: "A fundraiser that puts its sponsors' coupons first.",
   volunteering: 'People pledge shifts. Always free.',
 };
@@ -56,7 +56,7 @@ export function CampaignForm({ org, campaign }: { org: Org; campaign?: Campaign 
         name="type"
         label="Type"
         options={TYPES}
-        hint={TYPE_HINTS[type]}
+        hint={raisesMoney(type) ? `${TYPE_HINTS[type]} ${describeFee(org)}` : TYPE_HINTS[type]}
         disabled={!isDraft}
       />
       <Notice

@@ -1,5 +1,6 @@
 import { describeTerms, isRedeemable } from '@goodround/contract';
 import type { ReactElement } from 'react';
+import { Avatar } from '@/components/ui/Avatar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { PagedList } from '@/components/ui/PagedList';
@@ -16,6 +17,7 @@ export function CouponsTab(): ReactElement {
         <ItemRow
           title={describeDeal(coupon.offer)}
           subtitle={`${coupon.offer.text}\n${describeTerms(coupon.offer)}`}
+          leading={<Avatar name={coupon.offer.sponsorName} kind="sponsor" />}
           pills={<CouponPill coupon={coupon} />}
         >
           {isRedeemable(coupon) && <ShowCouponButton id={coupon.id} />}

@@ -1,7 +1,8 @@
 import { describeTerms, type Sponsorship } from '@goodround/contract';
 import type { ReactElement, ReactNode } from 'react';
+import { Avatar } from '@/components/ui/Avatar';
+import { IconLine } from '@/components/ui/IconLine';
 import { ItemRow } from '@/components/ui/ItemRow';
-import { Aside } from '@/components/ui/Prose';
 import { StatePill } from '@/components/ui/StatePill';
 import { describeDeal, describeEarning } from '@/utils/labels';
 
@@ -17,9 +18,20 @@ export function SponsorshipRow({
   return (
     <ItemRow
       title={describeDeal(offer)}
-      subtitle={`${offer.text}\nOn ${campaign.title}, by ${campaign.orgName}\n${describeEarning(offer, campaign.type)}. ${describeTerms(offer)}`}
-      detail={<Aside>{decisionReason && `Reason: ${decisionReason}`}</Aside>}
-      figure={offer.issuedCount > 0 ? `${offer.issuedCount} issued` : undefined}
+      subtitle={offer.text}
+      leading={<Avatar name={offer.sponsorName} kind="sponsor" />}
+      detail={
+        <>
+          <IconLine icon="megaphone-outline" text={`${campaign.title} · ${campaign.orgName}`} />
+          <IconLine icon="gift-outline" text={describeEarning(offer, campaign.type)} />
+          <IconLine icon="calendar-outline" text={describeTerms(offer)} />
+          <IconLine
+            icon="information-circle-outline"
+            text={decisionReason !== null && `Reason: ${decisionReason}`}
+          />
+        </>
+      }
+      aside={offer.issuedCount > 0 ? `${offer.issuedCount} issued` : undefined}
       pills={<StatePill state={state} />}
     >
       {children}

@@ -25,7 +25,7 @@ export function UpcomingCampaigns({ areas }: { areas: Area[] }): ReactElement {
   return (
     <PlaceField
       label="Another place"
-      placeholder="Or any ZIP code or city"
+      placeholder="Look in any ZIP code or city"
       value={place?.label}
       onPick={setWhere}
     >

@@ -1,10 +1,11 @@
 import { formatMiles, type DiscoverItem, type DiscoverKind, type TargetType } from '@goodround/contract';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement, type ReactNode } from 'react';
+import { CAMPAIGN_ICONS } from '@/components/campaigns/CampaignAvatar';
 import { Avatar } from '@/components/ui/Avatar';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { Pill } from '@/components/ui/Pill';
-import { describeReach, formatPoints } from '@/utils/labels';
+import { describeDates, describeReach, describeScore } from '@/utils/labels';
 import { DETAIL_SCREENS } from '@/utils/screenNames';
 
 const TARGET_OF: Record<DiscoverKind, TargetType> = {
@@ -28,18 +29,26 @@ export const ResultRow = memo(function ResultRow({
   children,
 }: ResultRowProps): ReactElement {
   const navigation = useNavigation();
-  const { id, name, impactScore, openToGive, openToVolunteer } = item;
+  const { id, name, impactScore, openToGive, openToVolunteer, campaign } = item;
   return (
     <ItemRow
       title={name}
-      subtitle={[item.orgName, reason ?? describeReach(item)].filter(Boolean).join('\n')}
-      leading={<Avatar name={name} imageUrl={item.thumbnailUrl} kind={TARGET_OF[kind]} />}
-      figure={impactScore > 0 ? `${formatPoints(impactScore)} pts` : 'New'}
+      subtitle={[campaign?.orgName, reason ?? describeReach(item)].filter(Boolean).join('\n')}
+      leading={
+        <Avatar
+          name={name}
+          imageUrl={item.thumbnailUrl}
+          icon={campaign ? CAMPAIGN_ICONS[campaign.type] : undefined}
+          kind={TARGET_OF[kind]}
+        />
+      }
+      figure={describeScore(impactScore)}
       aside={formatMiles(item.distanceMiles)}
       pills={
         <>
           {openToGive && <Pill tone="info" label="Give" />}
           {openToVolunteer && <Pill tone="good" label="Volunteer" />}
+          {campaign && <Pill label={describeDates(campaign)} />}
         </>
       }
       onPress={() => navigation.navigate(DETAIL_SCREENS[TARGET_OF[kind]], { id })}

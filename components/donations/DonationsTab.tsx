@@ -1,6 +1,7 @@
 import { formatCents, formatDate, type Donation } from '@goodround/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { Avatar } from '@/components/ui/Avatar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { PagedList } from '@/components/ui/PagedList';
@@ -15,12 +16,14 @@ function DonationRow({ donation }: { donation: Donation }): ReactElement {
   return (
     <ItemRow
       title={donation.campaignTitle}
-      subtitle={`${orgName} · ${formatDate(donation.createdAt, donation.timeZone)}`}
+      subtitle={orgName}
+      leading={<Avatar name={orgName} kind="org" />}
       detail={
         <Aside>{isPartRefunded ? `${formatCents(refundedCents)} refunded` : donation.failureReason}</Aside>
       }
       figure={formatCents(donation.amountCents)}
       pills={<StatePill state={state} />}
+      aside={formatDate(donation.createdAt, donation.timeZone)}
       onPress={() => navigation.navigate('Donation', { id })}
     />
   );

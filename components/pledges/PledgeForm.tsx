@@ -1,4 +1,4 @@
-import type { Campaign } from '@goodround/contract';
+import type { Campaign, VolunteerRole } from '@goodround/contract';
 import { newPledgeSchema } from '@goodround/contract/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
@@ -24,6 +24,9 @@ export function PledgeForm({ campaign, roleId }: { campaign: Campaign; roleId: s
     save: createPledge,
     onDone: () => navigation.popTo('Tabs', { screen: 'Activity', params: { tab: 'pledges' } }),
   });
+  // The shift that a guest tapped stays, even where signing in shows it to be pledged already.
+  const isOffered = ({ id, shiftEnd }: VolunteerRole): boolean =>
+    shiftEnd > openedAt && (id === form.values.roleId || !campaign.pledgedRoleIds.includes(id));
   return (
     <FormScreen form={form} submitLabel="Submit pledge">
       <Subject title={campaign.title} aside={campaign.orgName} />
@@ -37,30 +40,28 @@ export function PledgeForm({ campaign, roleId }: { campaign: Campaign; roleId: s
       />
       <Field label="Role and shift" error={form.errorOf('roleId')}>
         <View role="radiogroup" aria-label="Role and shift" className="gap-2">
-          {campaign.roles
-            .filter(({ shiftEnd }) => shiftEnd > openedAt)
-            .map((role) => {
-              const isChosen = role.id === form.values.roleId;
-              return (
-                <Pressable
-                  key={role.id}
-                  role="radio"
-                  aria-checked={isChosen}
-                  onPress={() => form.set('roleId', role.id)}
-                  className={`flex-row items-center gap-3 rounded-xl border p-3 active:opacity-70 ${isChosen ? 'border-accent bg-accent-tint' : 'border-line'}`}
-                >
-                  <Icon
-                    name={isChosen ? 'radio-button-on' : 'radio-button-off'}
-                    color={colors.accent.DEFAULT}
-                  />
-                  <View className="flex-1">
-                    <Text className="text-base font-semibold text-ink">{role.title}</Text>
-                    <Aside>{describeShift(role, campaign.timeZone)}</Aside>
-                    {isChosen && <Aside>{describeWhere(role)}</Aside>}
-                  </View>
-                </Pressable>
-              );
-            })}
+          {campaign.roles.filter(isOffered).map((role) => {
+            const isChosen = role.id === form.values.roleId;
+            return (
+              <Pressable
+                key={role.id}
+                role="radio"
+                aria-checked={isChosen}
+                onPress={() => form.set('roleId', role.id)}
+                className={`flex-row items-center gap-3 rounded-xl border p-3 active:opacity-70 ${isChosen ? 'border-accent bg-accent-tint' : 'border-line'}`}
+              >
+                <Icon
+                  name={isChosen ? 'radio-button-on' : 'radio-button-off'}
+                  color={colors.accent.DEFAULT}
+                />
+                <View className="flex-1">
+                  <Text className="text-base font-semibold text-ink">{role.title}</Text>
+                  <Aside>{describeShift(role, campaign.timeZone)}</Aside>
+                  {isChosen && <Aside>{describeWhere(role)}</Aside>}
+                </View>
+              </Pressable>
+            );
+          })}
         </View>
       </Field>
       <FormText

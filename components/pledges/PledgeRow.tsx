@@ -3,10 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { movePledge } from '@/api/pledges';
+import { CampaignAvatar } from '@/components/campaigns/CampaignAvatar';
 import { Button } from '@/components/ui/Button';
 import { ConfirmButton } from '@/components/ui/ConfirmButton';
+import { IconLine } from '@/components/ui/IconLine';
 import { ItemRow } from '@/components/ui/ItemRow';
-import { Aside } from '@/components/ui/Prose';
 import { StatePill } from '@/components/ui/StatePill';
 import { useHasPassed } from '@/hooks/useHasPassed';
 import { useOffline } from '@/stores/offline';
@@ -35,14 +36,19 @@ export function PledgeRow({ pledge }: { pledge: Pledge }): ReactElement {
   ];
   return (
     <ItemRow
-      title={`${role.title} · ${campaign.title}`}
-      subtitle={`${campaign.orgName}\n${describeShift(role, campaign.timeZone)}`}
+      title={role.title}
+      subtitle={`${campaign.title} · ${campaign.orgName}`}
+      leading={<CampaignAvatar {...campaign} />}
       detail={
         <>
-          <Aside>{canCancel && describeWhere(role)}</Aside>
-          <Aside>
-            {canReport && !hasStarted ? 'You can report once the shift starts.' : describeStanding(pledge)}
-          </Aside>
+          <IconLine icon="calendar-outline" text={describeShift(role, campaign.timeZone)} />
+          <IconLine icon="location-outline" text={canCancel && describeWhere(role)} />
+          <IconLine
+            icon="information-circle-outline"
+            text={
+              canReport && !hasStarted ? 'You can report once the shift starts.' : describeStanding(pledge)
+            }
+          />
         </>
       }
       pills={<StatePill state={state} />}

@@ -1,7 +1,8 @@
 import { countOf, type Pledge, type PledgeState } from '@goodround/contract';
 import type { ReactElement, ReactNode } from 'react';
-import { Text } from 'react-native';
 import { listPledgeQueue } from '@/api/pledges';
+import { Avatar } from '@/components/ui/Avatar';
+import { IconLine } from '@/components/ui/IconLine';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { Paragraph } from '@/components/ui/Prose';
@@ -14,15 +15,15 @@ function QueueRow({ pledge, children }: { pledge: Pledge; children: ReactNode })
   return (
     <ItemRow
       title={volunteerName(pledge)}
-      subtitle={`${role.title} · ${campaign.title}\n${describeShift(role, campaign.timeZone)}`}
+      subtitle={`${role.title} · ${campaign.title}`}
+      leading={<Avatar name={volunteerName(pledge)} />}
       figure={
         reportedHours === null ? `${role.filled} of ${role.slots} filled` : countOf(reportedHours, 'hour')
       }
       detail={
         <>
-          <Text selectable className="text-sm text-muted">
-            {pledge.volunteer?.email}
-          </Text>
+          <IconLine icon="calendar-outline" text={describeShift(role, campaign.timeZone)} />
+          <IconLine selectable icon="mail-outline" text={pledge.volunteer?.email} />
           <Paragraph>{note && `“${note}”`}</Paragraph>
         </>
       }

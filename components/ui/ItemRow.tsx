@@ -29,11 +29,11 @@ export function ItemRow({
   onPress,
   children,
 }: ItemRowProps): ReactElement {
-  const layout = 'min-h-14 flex-row items-center gap-3 px-4 py-3';
+  const layout = 'min-h-14 flex-row items-start gap-3 px-4 py-3';
   const content = (
     <>
       {leading}
-      <View className="flex-1 gap-0.5">
+      <View className="flex-1 gap-0.5 self-center">
         <View className="flex-row items-start gap-2">
           <Text numberOfLines={3} className="min-w-0 flex-1 text-base font-semibold leading-5 text-ink">
             {title}
@@ -61,8 +61,11 @@ export function ItemRow({
       ) : (
         <View className={layout}>{content}</View>
       )}
-      {children ? <View className="gap-2 px-4 pb-3">{children}</View> : null}
-      <View className={`h-px bg-line ${leading ? 'ml-[84px]' : 'ml-4'}`} />
+      <View
+        className={`gap-2 border-b border-line pr-4 ${leading ? 'ml-[84px]' : 'ml-4'} ${children ? 'pb-3' : ''}`}
+      >
+        {children}
+      </View>
     </View>
   );
 }

@@ -66,6 +66,7 @@ export async function readOrg(context: Context, id: string, viewerId?: string): 
     ...(await filingOf(context.db, taxId)),
     ...(isOwner(org, viewerId) && {
       paypalEmail: org.paypalEmail,
+      feeBasisPoints: context.settings.FEE_BASIS_POINTS,
       feesOwedCents: org.feesOwedCents,
       awaitingVerification: isAwaitingVerification(context.settings, org),
     }),

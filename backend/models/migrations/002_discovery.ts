@@ -179,6 +179,9 @@ const TAKES_GIFTS = `c.type <> 'volunteering' and c.start_at <= at_time and p.pa
 const TAKES_PLEDGES = `c.type = 'volunteering'
   and exists (select from roles where campaign_id = c.id and not removed and shift_end > at_time offset 0)`;
 
+const isoInstant = (column: string): string =>
+  `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
 // A function only so that its plan is kept: planning these joins costs more than running them.
 const PAGE = `
 create function listing_page(
@@ -193,7 +196,9 @@ begin
     select coalesce(json_agg(case when wanted_kind = 2 then (
       select json_build_array(
         r.key, r.score, r.chord, c.id, c.title, json_build_array(c.area), p.image_ids[1],
-        ${TAKES_GIFTS}, ${TAKES_PLEDGES}, p.verified, p.name)
+        ${TAKES_GIFTS}, ${TAKES_PLEDGES}, p.verified, json_build_object(
+            'orgName', p.name, 'type', c.type, 'timeZone', c.time_zone,
+            'startAt', ${isoInstant('c.start_at')}, 'endAt', ${isoInstant('c.end_at')}))
       from campaigns c,
         lateral (select name, image_ids, paypal_email, verified from profiles where id = c.org_id offset 0) p
       where c.key = r.key
