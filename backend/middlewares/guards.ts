@@ -53,6 +53,13 @@ async function userOf(req: Request): Promise<string> {
   return userId;
 }
 
+// The parser passes over any other type, and a change sent that way would seem to succeed.
+function jsonBody(req: Request): unknown {
+  if (req.is('json') === false && req.get('content-length') !== '0')
+    throw invalid({ body: 'The body must be JSON, sent as Content-Type: application/json' });
+  return req.body ?? {};
+}
+
 function guard<Caller>(identify: (req: Request) => Promise<Caller>): Guard<Caller> {
   return (shape, action) => {
     // Links pick up tracking parameters, so only a body's unknown fields are refused.
@@ -61,7 +68,7 @@ function guard<Caller>(identify: (req: Request) => Promise<Caller>): Guard<Calle
       const caller = await identify(req);
       const id = String(req.params.id ?? '');
       if (id && !isId(id)) throw notFound('item');
-      const body = shape.body && validated(shape.body, req.body ?? {});
+      const body = shape.body && validated(shape.body, jsonBody(req));
       const query = querySchema && validated(querySchema, { ...req.query });
       const result = await action({
         ...caller,

@@ -125,3 +125,13 @@ test('a shared link holds the name, as text, and tells nothing of a draft', asyn
   const hidden = await fetch(`${url}/campaigns/${draft.id}`);
   assert.deepEqual([hidden.status, (await hidden.text()).includes('Secret')], [404, false]);
 });
+
+test('a change that is not sent as JSON is refused, and does not seem to succeed', async () => {
+  const organizer = await newOrganizer(url);
+  for (const type of ['application/x-www-form-urlencoded', 'application/merge-patch+json', 'text/plain']) {
+    await assertInvalid(
+      organizer.attempt('PATCH', `/orgs/${organizer.org.id}`, '{"name":"Changed"}', { 'Content-Type': type }),
+      'body',
+    );
+  }
+});
