@@ -1,5 +1,6 @@
 import { writeFileSync } from 'node:fs';
 import { MAX_RADIUS_MILES, milesBetween, MIN_RADIUS_MILES, roundPoint } from '@goodround/contract';
+import { NOTABLE_POPULATION } from '../backend/services/places/abroad';
 import { keyOf, wordsOf } from '../backend/services/places/spelling';
 import type { PlaceFile } from '../backend/services/places/table';
 import { fitCircle } from './places/fitCircle';
@@ -30,9 +31,11 @@ function groupByTown<T extends SourcePlace>(places: T[]): Map<string, T[]> {
 function chooseTown(namesakes: Town[], postal: SourcePlace[]): Town {
   const [largest, firstZip] = [namesakes[0], postal[0]];
   if (!largest) return { ...firstZip!, population: 0 };
-  if (!firstZip || largest.population > 20_000) return largest;
-  const nearItsZips = namesakes.find((town) => postal.some((zip) => milesBetween(zip, town) < 30));
-  return nearItsZips ?? { ...largest, lat: firstZip.lat, lng: firstZip.lng };
+  if (!firstZip) return largest;
+  const within = (miles: number): Town | undefined =>
+    namesakes.find((town) => postal.some((zip) => milesBetween(zip, town) < miles));
+  // A rural ZIP code's point can lie far from its town. Farther still, the town is misplaced or is another one.
+  return within(10) ?? within(30) ?? { ...firstZip, population: within(60)?.population ?? 0 };
 }
 
 const [citiesByKey, zipsByKey] = [
@@ -43,7 +46,12 @@ const towns = [...new Set([...citiesByKey.keys(), ...zipsByKey.keys()])]
   .map((key) => chooseTown(citiesByKey.get(key) ?? [], zipsByKey.get(key) ?? []))
   .sort((a, b) => b.population - a.population);
 const townIndexes = new Map(towns.map((town, index) => [townKey(town), index]));
-const zips = usZips.map((zip) => ({ ...zip, townIndex: townIndexes.get(townKey(zip))! }));
+const zips = usZips.map((zip) => {
+  const townIndex = townIndexes.get(townKey(zip))!;
+  // A slip in the source, such as a lost minus sign, can put a ZIP code on another continent.
+  const { lat, lng } = milesBetween(zip, towns[townIndex]!) > 100 ? towns[townIndex]! : zip;
+  return { ...zip, lat, lng, townIndex };
+});
 
 /** Shares each town's people among its ZIP codes. It only has to put counties of one name in order. */
 function estimateCountyPopulations(): Map<string | undefined, number> {
@@ -85,14 +93,17 @@ function buildCounties(): PlaceFile['counties'] {
     });
 }
 
+/** Names that are more likely meant of a city abroad than of any US town. */
 function greatCitiesAbroad(): string[] {
-  const ourNotableNames = new Set(
-    towns.filter((town) => town.population > 100_000).map(({ name }) => nameKey(name)),
-  );
-  const keys = foreignCities
-    .filter(({ population }) => population > 500_000)
-    .map(({ name }) => nameKey(name));
-  return [...new Set(keys)].filter((key) => !ourNotableNames.has(key)).sort();
+  const largestOurs = new Map(towns.toReversed().map(({ name, population }) => [nameKey(name), population]));
+  const great = foreignCities.filter(({ name, population }) => {
+    const ours = largestOurs.get(nameKey(name));
+    if (ours === undefined) return population > 500_000;
+    return (
+      ours < NOTABLE_POPULATION && population > Math.min(500_000, Math.max(NOTABLE_POPULATION, 10 * ours))
+    );
+  });
+  return [...new Set(great.map(({ name }) => nameKey(name)))].sort();
 }
 
 /** Towns with no larger one close by, which leaves names in the countryside and no crowd in a metro. */

@@ -33,7 +33,23 @@ test('a place is understood however it is typed', () => {
     'St. Louis, MO': ['saint louis', 'stlouis', 'St.Louis, Mo.'],
     'North Las Vegas, NV': ['N Las Vegas', 'n. las vegas nev'],
     'Schuyler County, NY': ['schuyler co ny', 'Schuyler County, New York'],
-    'New York, NY': ['nyc', 'New York', 'new york new york'],
+    'New York, NY': [
+      'nyc',
+      'N.Y.C.',
+      'New York',
+      'new york new york',
+      'NY, NY',
+      '350 5th Ave, NY, NY',
+      'Chelsea, New York, NY',
+    ],
+    'San Francisco, CA': ['S.F.', 's f'],
+    'Brooklyn, NY': ['Red Hook, Brooklyn, NY'],
+    'Los Angeles, CA': ['L.A.', 'Brentwood, Los Angeles, CA', 'Chinatown, Los Angeles, CA'],
+    'Hollywood, CA': ['Hollywood, Los Angeles, CA'],
+    'Bucks County, PA': ['Middletown, Bucks County, PA'],
+    'Watkins Glen, NY': ['Watkins Glen, Schuyler, NY'],
+    'South Burlington, VT': ['12 Main St, So. Burlington, VT'],
+    'North Salem, NY': ['10 Main St, No. Salem, NY'],
     'Santa Fe, NM': ['Santa Fe New Mexico'],
     'West Jordan, UT': ['West Jordan'],
     'Española, NM': ['espanola nm'],
@@ -56,7 +72,7 @@ test('where it is not certain there is no match, and the message says why', () =
       'Mexico City',
       'M5V 3L9',
     ],
-    [/Only US places/, 'Toronto', 'Moscow'],
+    [/Only US places/, 'Toronto', 'Moscow', 'Edinburgh', 'Canada', 'Italy', 'England'],
     [/not in that town/, '75001 Paris', 'Austin TX 10001'],
     [/not in Texas/, 'TX 7701', 'Texas 10001', '10001 TX', 'Nowhereton, TX 10001'],
     [/not in New York/, 'New York 1001', 'NY 90210'],
@@ -65,6 +81,7 @@ test('where it is not certain there is no match, and the message says why', () =
     [/five digits/, '12', '1234567'],
     [/too large/, 'Vermont', 'tx', 'Washington'],
     [/no such place in Texas/, 'Boulder City, TX'],
+    [/no such place in New York/, '10 Main St, West Milton, NY'],
     [/more than one/, 'Portland', 'Washington County'],
     [/do not know/, 'qqqqqqqq', '123 Main St', 'x'.repeat(200)],
   ];
@@ -102,6 +119,17 @@ test("every place's own label leads back to it", () => {
   for (const place of [...towns, ...counties])
     assert.equal(findPlace(labelOf(place)).match?.lat, place.lat, labelOf(place));
   for (const place of zips.map(zipToPlace)) assert.equal(findPlace(place.label).match?.label, place.label);
+});
+
+test('a town and its ZIP codes lie together', () => {
+  assert.deepEqual(
+    zips.filter((zip) => milesBetween(zip, zip.town) > 60),
+    [],
+  );
+  for (const zip of ['08043', '08527', '08518', '62629', '10200']) {
+    const { match } = findPlace(zip);
+    assert.ok(milesBetween(match, findPlace(match.label.replace(zip, '')).match) < 10, match.label);
+  }
 });
 
 test("a county's circle is fitted to it, up to the largest radius", () => {

@@ -1,5 +1,8 @@
 import { keyOf, wordsOf } from './spelling';
 
+/** A US town of this size is taken to be meant, even where a place abroad has its name. */
+export const NOTABLE_POPULATION = 100_000;
+
 const REGIONS = `UK, GB, England, Scotland, Wales, Northern Ireland, Great Britain, Holland, Deutschland, Espana, Italia,
   Brasil, Korea, Turkey, Czech Republic, UAE, NZ, FR, MX, AU, NSW, QLD, New South Wales, Queensland, Alberta, AB,
   British Columbia, BC, Manitoba, MB, New Brunswick, NB, Newfoundland, NL, Nova Scotia, NS, Ontario, ON, Ont,
@@ -16,7 +19,7 @@ function countryNames(): string[] {
     .flatMap((code) => names.of(code) ?? []);
 }
 
-const FOREIGN_REGIONS = new Set(
+export const FOREIGN_REGIONS = new Set(
   [...REGIONS.split(','), ...countryNames()].map((name) => keyOf(wordsOf(name))),
 );
 

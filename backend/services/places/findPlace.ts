@@ -1,7 +1,15 @@
 import { milesBetween, type Place, type PlaceAnswer } from '@goodround/contract';
-import { endsAbroad } from './abroad';
+import { endsAbroad, FOREIGN_REGIONS, NOTABLE_POPULATION } from './abroad';
 import { largestTownsIn, placesBeginning, placesNamed, placesResembling, zipsBeginning } from './names';
-import { exactlyNamed, nicknamed, officiallyNamed, readingsOf, townOfAddress, type Named } from './readName';
+import {
+  exactlyNamed,
+  nicknamed,
+  officiallyNamed,
+  readingsOf,
+  townOfAddress,
+  townWithin,
+  type Named,
+} from './readName';
 import { keyOf, wordsOf } from './spelling';
 import { STATE_NAMES, stateCodeOf, statesBeginning } from './states';
 import { foreignCities, labelOf, toPlace, zipToPlace, type NamedPlace } from './table';
@@ -51,9 +59,7 @@ function namedIn(parts: string[][]): Named | undefined {
   if (named) return named;
   if (parts.flat().some((word) => /\d/.test(word))) return townOfAddress(parts);
   // A town, its county and its state, or else a building, its town and its state.
-  return parts.length > 2
-    ? (exactlyNamed([...parts[0]!, ...parts.at(-1)!], true) ?? townOfAddress(parts))
-    : undefined;
+  return parts.length > 2 ? (townWithin(parts) ?? townOfAddress(parts)) : undefined;
 }
 
 function findByZip(digits: string, rest: string[][]): PlaceAnswer {
@@ -83,7 +89,8 @@ function findByZip(digits: string, rest: string[][]): PlaceAnswer {
 function chooseAmong({ places, reading: { key, state } }: Named): PlaceAnswer {
   const [largest, ...others] = places as [NamedPlace, ...NamedPlace[]];
   const choices = toPlaces([...places, ...placesBeginning(key, MAX_CHOICES, state)]);
-  if (!state && foreignCities.has(key)) {
+  const isAlsoAbroad = foreignCities.has(key) || FOREIGN_REGIONS.has(key);
+  if (!state && isAlsoAbroad && largest.population < NOTABLE_POPULATION) {
     return answer(null, choices, 'Only US places are covered. Do you mean one of these?');
   }
   const hasRival = others.some(

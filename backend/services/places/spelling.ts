@@ -5,7 +5,9 @@ const SHORT_FORMS = new Map(
     ft: 'fort',
     mt: 'mount',
     n: 'north',
+    no: 'north',
     s: 'south',
+    so: 'south',
     e: 'east',
     w: 'west',
     hts: 'heights',
@@ -29,7 +31,9 @@ export function wordsOf(text: string): string[] {
 
 /** The one form that all spellings of a name share: short forms written out, and no spaces. */
 export function keyOf(words: string[]): string {
-  const named = words[0] === 'the' && words.length > 1 ? words.slice(1) : words;
+  // A lone `no` or `st` is the start of a name, not a short form.
+  if (words.length === 1) return words[0]!;
+  const named = words[0] === 'the' ? words.slice(1) : words;
   return named.map((word) => SHORT_FORMS.get(word) ?? word).join('');
 }
 
