@@ -1,6 +1,6 @@
 import { centerOf, type Point } from '@goodround/contract';
 import { geoCircle, geoPath } from 'd3-geo';
-import { useMemo, useState, type PointerEvent, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type PointerEvent, type ReactElement } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { circleColors, type AreaMapProps } from '@/components/map/mapProps';
@@ -38,7 +38,10 @@ export function OutlineMap({
     center: { lat, lng },
     radiusMiles,
   } = frame;
-  const asked = useMemo(() => ({ center: { lat, lng }, radiusMiles }), [lat, lng, radiusMiles]);
+  // Redrawing the outlines is slow, and must not hold up the change that moved the frame.
+  const asked = useDeferredValue(
+    useMemo(() => ({ center: { lat, lng }, radiusMiles }), [lat, lng, radiusMiles]),
+  );
   const view = moved?.from === asked ? moved.to : asked;
   const projection = projectionOf(view, size);
   const path = geoPath(projection).digits(1);
