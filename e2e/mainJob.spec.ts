@@ -1,4 +1,4 @@
-import { createClient } from '../backend/tests/support/apiClient';
+import { allItems, createClient } from '../backend/tests/support/apiClient';
 import { newOrganizer } from '../backend/tests/support/builders';
 import { expect, test } from './support/fixtures';
 import {
@@ -41,15 +41,35 @@ test('check 1: with location denied, ZIP code 10001 lists who serves it, in rank
   await expect(field(page, 'Location')).toHaveValue('New York, NY 10001');
 });
 
+test('scrolling brings every page in rank order, also after one has failed', async ({ page, server }) => {
+  await page.route(
+    /discover\?.*cursor=/,
+    (route) => route.fulfill({ status: 429, json: { message: 'Too many requests.' } }),
+    { times: 1 },
+  );
+  const scrollUntil = (name) =>
+    expect(async () => {
+      await page.getByTestId('paged-list').evaluate((list) => list.scrollTo(0, list.scrollHeight));
+      await expect(button(page, name)).toBeVisible({ timeout: 200 });
+    }).toPass();
+  await page.goto('/');
+  await searchAt(page, '10001');
+  await scrollUntil('Try again');
+  await tap(page, 'Try again');
+  await scrollUntil('Widen radius to 10 mi');
+  const all = await allItems(createClient(server.url), '/discover?kind=nonprofits&lat=40.7484&lng=-73.9967');
+  await expect(rows(page).getByText('(sample)')).toHaveText(all.map(({ name }) => name));
+});
+
 test('a guest finds a nonprofit, signs in, donates, and sees its new rank', async ({ page, server }) => {
   const { items } = await createClient(server.url).get('/discover?kind=campaigns&lat=30.2713&lng=-97.7426');
-  const campaign = items.findLast(({ openToGive, impactScore }) => openToGive && impactScore > 400);
+  const { name, campaign } = items.findLast(({ openToGive, impactScore }) => openToGive && impactScore > 400);
   await page.goto('/');
   await field(page, 'Location').pressSequentially('7870');
   await tap(page, 'Austin, TX 78701');
   await expect(rows(page).first()).not.toContainText(campaign.orgName);
   await text(page, campaign.orgName).click();
-  await text(page, campaign.name).click();
+  await text(page, name).click();
   await tap(page, 'Donate');
   await sees(page, 'Sign in to donate');
   await signUpOnScreen(page, server, '78701');

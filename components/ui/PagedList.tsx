@@ -1,14 +1,10 @@
-import { useState, type ReactElement } from 'react';
-import { FlatList, Platform, RefreshControl, View } from 'react-native';
-import { useBottomInset } from '@/hooks/useBottomInset';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { PagedItems } from '@/hooks/usePagedList';
 import { useOffline } from '@/stores/offline';
-import { colors } from '@/utils/theme';
 import { Loader } from './Loader';
+import { RowList } from './RowList';
 import { Spinner } from './Spinner';
-
-// A browser lays out a long column of blocks faster than a flex one.
-const STACKED_ROWS = Platform.OS === 'web' ? ({ display: 'block' } as object) : undefined;
 
 interface PagedListProps<T> {
   list: PagedItems<T>;
@@ -23,44 +19,20 @@ interface PagedListProps<T> {
 
 export function PagedList<T>({ list, renderItem, empty, header, footer }: PagedListProps<T>): ReactElement {
   const offline = useOffline();
-  const paddingBottom = useBottomInset();
-  const [pulled, setPulled] = useState(false);
-
-  function refresh(): void {
-    setPulled(true);
-    void list.refetch().finally(() => setPulled(false));
-  }
-
-  const more = offline || list.error ? null : <Spinner />;
+  const isLoadable = list.hasMore && !offline && !list.error;
+  const more = isLoadable ? <Spinner /> : null;
   return (
     <View className="flex-1 bg-canvas">
       <Loader query={list}>
         {(items) => (
-          <FlatList
-            testID="paged-list"
-            data={items}
-            keyExtractor={list.idOf}
-            renderItem={({ item, index }) => renderItem(item, index)}
-            ListHeaderComponent={header}
-            ListEmptyComponent={empty}
-            ListFooterComponent={list.hasMore ? more : items.length > 0 ? footer : null}
-            onEndReached={list.loadMore}
-            onEndReachedThreshold={2}
-            initialNumToRender={8}
-            // Small batches keep each frame short while scrolling.
-            maxToRenderPerBatch={2}
-            updateCellsBatchingPeriod={16}
-            windowSize={5}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[{ flexGrow: 1, paddingBottom }, items.length > 0 && STACKED_ROWS]}
-            refreshControl={
-              <RefreshControl
-                refreshing={pulled && !offline}
-                onRefresh={refresh}
-                colors={[colors.accent.DEFAULT]}
-                tintColor={colors.accent.DEFAULT}
-              />
-            }
+          <RowList
+            items={items}
+            idOf={list.idOf}
+            renderItem={renderItem}
+            header={header}
+            footer={list.hasMore ? more : items.length > 0 ? footer : empty}
+            onNearEnd={isLoadable ? list.loadMore : undefined}
+            onRefresh={list.refetch}
           />
         )}
       </Loader>
