@@ -71,7 +71,10 @@ create index listings_search on listings using gist (spot) include (score, x, y,
 `;
 
 const CHORD = 'sqrt((x - hx) * (x - hx) + (y - hy) * (y - hy) + (z - hz) * (z - hz))';
-const MATCHES = `${CHORD} <= chord_of(radius + widen) and (listed_until is null or listed_until > at_time)`;
+const matchesWithin = (chord: string): string =>
+  `${CHORD} <= ${chord} and (listed_until is null or listed_until > at_time)`;
+const REACH = 'chord_of(radius + widen)';
+const MATCHES = matchesWithin(REACH);
 
 /** Centres of an unscored layer that are within `miles`, and near enough for its largest radius to match. */
 const nearCenters = (miles: string): string => `
@@ -99,30 +102,28 @@ const SCORED_ROWS = `
   ) best
   limit wanted`;
 
-// The index's flat distance is not the ranking's, so it only finds how far out enough matches lie.
+// The index's flat distance is not the ranking's, so it only finds how far out a page of matches lies. The first
+// layer that has so many is enough to tell. Where none has, the horizon is null, which `least` takes for no limit.
 const HORIZON = `
-  select max(chord), count(*) < sample_size
-  from (
-    select chord
-    from generate_series(1, ${LAYER_RADII.length}) layer, lateral (
-      select ${CHORD} as chord
-      from listings
-      where ${nearCenters("'infinity'")} and (${CHORD}, key) > (after_chord, after_key) and ${MATCHES}
-      order by spot <-> point(here_lng, here_lat) + layer_origin(wanted_kind, layer)
-      limit sample_size
-    ) near
-    order by chord limit sample_size
-  ) nearest`;
+  select chord
+  from generate_series(1, ${LAYER_RADII.length}) layer, lateral (
+    select ${CHORD} as chord
+    from listings
+    where ${nearCenters("'infinity'")} and (${CHORD}, key) > (after_chord, after_key) and ${MATCHES}
+    order by spot <-> point(here_lng, here_lat) + layer_origin(wanted_kind, layer)
+    offset sample_size limit 1
+  ) near
+  limit 1`;
 
 const UNSCORED_ROWS = `
   select key, 0::bigint, min(chord) as nearest
   from generate_series(1, ${LAYER_RADII.length}) layer, lateral (
     select key, ${CHORD} as chord
     from listings
-    where ${nearCenters(`${2 * EARTH_RADIUS_MILES} * asin(horizon / 2)`)} and ${MATCHES}
+    where ${nearCenters(`${2 * EARTH_RADIUS_MILES} * asin(horizon / 2)`)}
+      and ${matchesWithin(`least(horizon, ${REACH})`)}
     offset 0
   ) near
-  where chord <= horizon
   group by key
   having (min(chord), key) > (after_chord, after_key)
   order by nearest, key
@@ -147,7 +148,6 @@ declare
   hz float8 := sind(here_lat);
   reach box := box_around(here_lat, here_lng, widen);
   horizon float8;
-  is_last_round boolean := false;
   sample_size integer;
   given integer;
 begin
@@ -160,12 +160,12 @@ begin
     after_chord := 0;
     after_key := 0;
   end if;
-  sample_size := 2 * wanted;
+  sample_size := wanted;
   -- Owners with several circles can leave a round short, and the next one looks farther.
-  while wanted > 0 and not is_last_round loop
-    ${HORIZON} into horizon, is_last_round;
-    exit when horizon is null;
+  while wanted > 0 loop
+    ${HORIZON} into horizon;
     return query ${UNSCORED_ROWS};
+    exit when horizon is null;
     get diagnostics given = row_count;
     wanted := wanted - given;
     after_chord := horizon;
