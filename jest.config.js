@@ -1,3 +1,8 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+// Not UTC, so that taking the phone's zone for UTC fails a test.
+process.env.TZ = 'America/Denver';
+
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -7,6 +12,10 @@ const phone = (platform) => ({
   globalTeardown: '<rootDir>/tests/support/stopServer.ts',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/device.tsx'],
+  // The polyfills are ES modules, which the preset does not know to compile.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(@formatjs|'),
+  ),
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',

@@ -7,13 +7,17 @@ export interface WallTime {
   time: string;
 }
 
+const ISO_DAY = 'yyyy-MM-dd';
+const TIME = 'h:mm a';
+const DAY_AND_TIME = `EEE, MMM d, yyyy, ${TIME}`;
+
 function inZone(instant: Date | string, timeZone: string): TZDate {
   return new TZDate(new Date(instant).getTime(), timeZone);
 }
 
 export function toWallTime(instant: Date | string, timeZone: string): WallTime {
   const local = inZone(instant, timeZone);
-  return { day: format(local, 'yyyy-MM-dd'), time: format(local, 'HH:mm') };
+  return { day: format(local, ISO_DAY), time: format(local, 'HH:mm') };
 }
 
 export function fromWallTime({ day, time }: WallTime, timeZone: string): string {
@@ -42,17 +46,24 @@ export function formatMonth(month: string): string {
   return format(inZone(`${month}-01T00:00:00Z`, 'UTC'), 'MMM yyyy');
 }
 
-const TIME = 'h:mm a';
-const DAY_AND_TIME = `EEE, MMM d, yyyy, ${TIME}`;
+// `tzName` builds a formatter on each call, which takes milliseconds on a phone.
+const zoneNames = new Map<string, string>();
+
+function zoneNameOf(local: TZDate, timeZone: string): string {
+  const key = `${timeZone} ${local.getTimezoneOffset()}`;
+  if (!zoneNames.has(key)) zoneNames.set(key, tzName(timeZone, local, 'short'));
+  return zoneNames.get(key)!;
+}
 
 /** `Wed, Mar 20, 2030, 10:00 AM EDT`. */
-export function formatMoment(instant: Date | string, timeZone: string, pattern = DAY_AND_TIME): string {
-  return `${format(inZone(instant, timeZone), pattern)} ${tzName(timeZone, new Date(instant), 'short')}`;
+export function formatMoment(instant: Date | string, timeZone: string): string {
+  const local = inZone(instant, timeZone);
+  return `${format(local, DAY_AND_TIME)} ${zoneNameOf(local, timeZone)}`;
 }
 
 /** `Wed, Mar 20, 2030, 10:00 AM – 1:00 PM EDT`, naming the second day only where it differs. */
 export function formatSpan(start: Date | string, end: Date | string, timeZone: string): string {
-  const sameDay = toWallTime(start, timeZone).day === toWallTime(end, timeZone).day;
-  const from = format(inZone(start, timeZone), DAY_AND_TIME);
-  return `${from} – ${formatMoment(end, timeZone, sameDay ? TIME : DAY_AND_TIME)}`;
+  const [from, to] = [inZone(start, timeZone), inZone(end, timeZone)];
+  const endPattern = format(from, ISO_DAY) === format(to, ISO_DAY) ? TIME : DAY_AND_TIME;
+  return `${format(from, DAY_AND_TIME)} – ${format(to, endPattern)} ${zoneNameOf(to, timeZone)}`;
 }

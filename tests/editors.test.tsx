@@ -32,6 +32,12 @@ test('the area editor fits a county, answers for unsaved circles, and publishes'
   ]);
 });
 
+test("a new campaign starts in the phone's own zone, and states the fee", async () => {
+  await openApp({ person: await newOrganizer(url), link: 'goodround://console/nonprofit/campaign' });
+  await sees('Times are in Mountain time. Change');
+  await sees(/Our fee is 3% of each gift/);
+});
+
 test("the phone's own picker sets a date in the campaign's zone", async () => {
   const organizer = await newOrganizer(url);
   const { id } = await publishCampaign(organizer, {

@@ -1,3 +1,6 @@
+// The polyfill that replaces it on phones would always answer UTC.
+const SystemDateTimeFormat = Intl.DateTimeFormat;
+
 export function deviceTimeZone(): string {
-  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+  return new SystemDateTimeFormat().resolvedOptions().timeZone;
 }

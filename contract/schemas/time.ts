@@ -1,6 +1,6 @@
 import { parsedField } from './fields';
 
-// Browsers give these older names, which iPhones do not know.
+// Intl gives these older names even when it is sent the present ones.
 const RENAMED_ZONES = new Map([
   ['America/Indianapolis', 'America/Indiana/Indianapolis'],
   ['America/Louisville', 'America/Kentucky/Louisville'],

@@ -128,7 +128,7 @@ test('a wall-clock time is the same there before and after the clocks change', (
   );
 });
 
-test('a time zone is stored under the name that phones know', () => {
+test('a time zone is stored under its present name', () => {
   assert.deepEqual(
     ['america/chicago', 'US/Eastern', 'America/Indianapolis'].map((zone) => valueOf(timeZoneField, zone)),
     ['America/Chicago', 'America/New_York', 'America/Indiana/Indianapolis'],
