@@ -6,7 +6,7 @@ import { after, test } from 'node:test';
 import { createClient } from './support/apiClient';
 import { BARRE, signUp } from './support/builders';
 import { startIrsSite } from './support/irsSite';
-import { runAdmin, spawnServer } from './support/serverProcess';
+import { runAdmin, spawnServer, spawnServerByNpm } from './support/serverProcess';
 import { createTestDatabase } from './support/testDatabase';
 import { TEST_SETTINGS } from './support/testServer';
 
@@ -76,6 +76,12 @@ test('a command that fails says why, and exits non-zero', async (t) => {
     assert.equal(code, 1);
     assert.match(stderr, message);
   }
+});
+
+test('a stop signal sent to npm alone stops the server', { timeout: 120_000 }, async () => {
+  const server = await spawnServerByNpm(settings);
+  assert.equal(await server.stop(), 0);
+  await assert.rejects(createClient(server.url).get('/health'), { code: 'ECONNREFUSED' });
 });
 
 test(

@@ -5,9 +5,14 @@ import { once } from 'node:events';
 const entry = (name) => ['--import', 'tsx', `backend/cli/${name}.ts`];
 const optionsFor = (settings) => ({ env: { PATH: process.env.PATH, ...settings } });
 
+export const spawnServer = (settings, ...flags) =>
+  whenServing(spawn(process.execPath, [...entry('server'), ...flags], optionsFor(settings)));
+
+export const spawnServerByNpm = (settings) =>
+  whenServing(spawn('npm', ['run', 'server', '--no-update-notifier'], optionsFor(settings)));
+
 /** The server as its own process. `stop` gives its exit code, and `output` all that it has printed. */
-export async function spawnServer(settings, ...flags) {
-  const child = spawn(process.execPath, [...entry('server'), ...flags], optionsFor(settings));
+async function whenServing(child) {
   const exited = once(child, 'close');
   const kill = () => child.kill();
   process.on('exit', kill);
