@@ -1,11 +1,11 @@
 import { milesBetween, type Point } from '@goodround/contract';
 import { useEffect, useRef, useState } from 'react';
-import { AppState } from 'react-native';
 import { findPlace, namePoint } from '@/api/discovery';
 import { useOffline } from '@/stores/offline';
 import { rememberedPlaces, useRememberedPlaces, type NamedPoint } from '@/stores/places';
 import { useSession, useUser } from '@/stores/session';
 import { devicePosition } from '@/utils/devicePosition';
+import { onReturnToApp } from '@/utils/onReturnToApp';
 
 const DEVICE_LABEL = 'Your location';
 
@@ -56,10 +56,10 @@ export function useDiscoverPlace(): DiscoverPlace {
     }
     void findStart();
     // The phone may have travelled while the app was in the background.
-    const waking = AppState.addEventListener('change', (state) => state === 'active' && void findStart());
+    const stopListening = onReturnToApp(findStart);
     return () => {
       isCurrent = false;
-      waking.remove();
+      stopListening();
     };
   }, [homeZip]);
 

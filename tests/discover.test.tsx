@@ -29,6 +29,17 @@ test('with location denied, it starts from the home ZIP code, and an empty list 
   await sees('Widen radius to 25 mi');
 });
 
+test('with location permitted but switched off, only a tap may bring up the dialog to switch it on', async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  await openApp();
+  await tap('Use my location');
+  await sees(/Your location is not available/);
+  expect(
+    Location.getCurrentPositionAsync.mock.calls.map(([options]) => options.mayShowUserSettingsDialog),
+  ).toEqual([false, true]);
+});
+
 test("with location permitted, the map marks the results and draws the selected one's circle", async () => {
   const area = lonelyArea();
   for (const name of ['First Raft', 'Second Raft']) await newOrganizer(url, { name, areas: [area] });

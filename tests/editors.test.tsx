@@ -1,3 +1,4 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { newOrganizer, publishCampaign, signUp } from '../backend/tests/support/builders';
@@ -46,7 +47,11 @@ test("the phone's own picker sets a date in the campaign's zone", async () => {
   });
   await openApp({ person: organizer, link: `goodround://console/nonprofit/campaign?id=${id}` });
   await tap('End date');
-  fireEvent(screen.getByTestId('date-time-picker'), 'valueChange', {}, new Date('2031-05-31T12:00:00Z'));
+  const picker =
+    Platform.OS === 'ios'
+      ? screen.getByTestId('date-time-picker').props
+      : DateTimePickerAndroid.open.mock.lastCall[0];
+  act(() => picker.onValueChange({}, new Date('2031-05-31T12:00:00Z')));
   if (Platform.OS === 'ios') await tap('Done');
   await tap('Save changes');
   await sees(/May 31, 2031, 11:59 PM CDT/);

@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import {
   newOrganizer,
   newSponsorManager,
@@ -92,11 +92,16 @@ test('a scan reported five times redeems once, and stays on screen', async () =>
   expect(screen.queryByText(/Already redeemed/)).toBeNull();
 });
 
-test('with the camera denied, a code is typed', async () => {
+test('with the camera denied, a code is typed, and VoiceOver reads the answer', async () => {
   useCameraPermissions.mockReturnValue([{ granted: false, status: 'denied' }, jest.fn()]);
   await openApp({ person: await newSponsorManager(url), link: 'goodround://console/sponsor/redeem' });
   await sees(/type the code below/);
   await fill({ 'Coupon code': 'AAAA-AAAA' });
   await tap('Redeem');
   await sees('We could not find that coupon code');
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions.mock.lastCall?.[0]).toBe(
+      Platform.select({ ios: 'We could not find that coupon code' }),
+    ),
+  );
 });

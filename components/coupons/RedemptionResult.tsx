@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Aside } from '@/components/ui/Prose';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { TONES } from '@/utils/theme';
 
 interface RedemptionResultProps {
@@ -13,6 +14,7 @@ interface RedemptionResultProps {
 
 /** Large enough to read across a counter. */
 export function RedemptionResult({ coupon, refusal, code }: RedemptionResultProps): ReactElement {
+  useAnnouncement(coupon ? `Redeemed: ${describeDiscount(coupon.offer)}` : refusal);
   const { color, tint } = TONES[coupon ? 'good' : 'danger'];
   return (
     <View

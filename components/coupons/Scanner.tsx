@@ -4,13 +4,14 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Linking, Platform, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { onReturnToApp } from '@/utils/onReturnToApp';
 import { prepareScanner } from '@/utils/prepareScanner';
 
 const QR_ONLY = { barcodeTypes: ['qr' as const] };
 const TYPE_INSTEAD = 'The camera is not available, so type the code below.';
 
 export function Scanner({ onScan }: { onScan: (text: string) => void }): ReactElement | null {
-  const [permission, askPermission] = useCameraPermissions();
+  const [permission, askPermission, readPermission] = useCameraPermissions();
   const [camera, setCamera] = useState<'preparing' | 'ready' | 'failed'>('preparing');
   const [wasAsked, setWasAsked] = useState(false);
   const isFocused = useIsFocused();
@@ -20,6 +21,8 @@ export function Scanner({ onScan }: { onScan: (text: string) => void }): ReactEl
       () => setCamera('failed'),
     );
   }, []);
+  // It may have been allowed in Settings meanwhile.
+  useEffect(() => onReturnToApp(readPermission), [readPermission]);
 
   if (camera === 'failed') return <Notice tone="caution" message={TYPE_INSTEAD} />;
   if (!permission?.granted) {

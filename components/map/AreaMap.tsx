@@ -1,6 +1,6 @@
 import { centerOf, METERS_PER_MILE, roundPoint, toRadians, type Point } from '@goodround/contract';
 import Constants, { ExecutionEnvironment } from 'expo-constants';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Fragment, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { Circle, Marker, type LatLng, type Region } from 'react-native-maps';
 import { Notice } from '@/components/ui/Notice';
@@ -48,6 +48,15 @@ export function AreaMap({
 
   if (lacksKey)
     return <Notice message="This build has no map. Everything else here works." className="m-3" />;
+
+  const markers = markersAt?.(shownMiles) ?? [];
+  // Android's map loses track of a child put in among others, and does not redraw a marker whose color changes.
+  // So all are replaced together.
+  const contents = [
+    circles.length,
+    Boolean(point),
+    ...markers.map(({ id, text, selected }) => [id, text, selected]),
+  ].join();
   return (
     <MapView
       ref={map}
@@ -61,6 +70,8 @@ export function AreaMap({
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      poiClickEnabled={false}
+      userInterfaceStyle="light"
       onPress={({ nativeEvent }) => events.onPress?.(fromLatLng(nativeEvent.coordinate))}
       // Only Google's map says whether a move was a gesture, so the drag is noted here for both.
       onPanDrag={() => (wasDragged.current = true)}
@@ -70,33 +81,35 @@ export function AreaMap({
         wasDragged.current = false;
       }}
     >
-      {circles.map((circle, index) => (
-        <Circle
-          key={index}
-          center={toLatLng(centerOf(circle))}
-          radius={circle.radiusMiles * METERS_PER_MILE}
-          strokeWidth={2}
-          strokeColor={circleColors(circle).stroke}
-          fillColor={circleColors(circle).fill}
-        />
-      ))}
-      {point && (
-        <Marker coordinate={toLatLng(point)} anchor={MIDDLE} accessibilityLabel="The place searched">
-          <PointFace />
-        </Marker>
-      )}
-      {markersAt?.(shownMiles).map((marker) => (
-        <Marker
-          key={marker.id}
-          coordinate={toLatLng(marker)}
-          anchor={MIDDLE}
-          zIndex={marker.selected ? 2 : 1}
-          accessibilityLabel={marker.label}
-          onPress={marker.onPress}
-        >
-          <MarkerFace {...marker} />
-        </Marker>
-      ))}
+      <Fragment key={contents}>
+        {circles.map((circle, index) => (
+          <Circle
+            key={index}
+            center={toLatLng(centerOf(circle))}
+            radius={circle.radiusMiles * METERS_PER_MILE}
+            strokeWidth={2}
+            strokeColor={circleColors(circle).stroke}
+            fillColor={circleColors(circle).fill}
+          />
+        ))}
+        {point && (
+          <Marker coordinate={toLatLng(point)} anchor={MIDDLE} accessibilityLabel="The place searched">
+            <PointFace />
+          </Marker>
+        )}
+        {markers.map((marker) => (
+          <Marker
+            key={marker.id}
+            coordinate={toLatLng(marker)}
+            anchor={MIDDLE}
+            zIndex={marker.selected ? 2 : 1}
+            accessibilityLabel={marker.label}
+            onPress={marker.onPress}
+          >
+            <MarkerFace {...marker} />
+          </Marker>
+        ))}
+      </Fragment>
     </MapView>
   );
 }

@@ -26,8 +26,8 @@ function initialsOf(name: string): string {
 }
 
 function gradientOf(name: string): Gradient {
-  const sum = [...name].reduce((total, letter) => total + letter.charCodeAt(0), 0);
-  return AVATAR_GRADIENTS[sum % AVATAR_GRADIENTS.length] ?? AVATAR_GRADIENTS[0];
+  const hash = [...name].reduce((total, letter) => (total * 31 + letter.charCodeAt(0)) % 1009, 0);
+  return AVATAR_GRADIENTS[hash % AVATAR_GRADIENTS.length] ?? AVATAR_GRADIENTS[0];
 }
 
 export function Avatar({ name, imageUrl, icon, kind = 'person', size = 56 }: AvatarProps): ReactElement {

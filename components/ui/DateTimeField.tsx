@@ -1,5 +1,5 @@
 import { formatDay, fromWallTime, toWallTime } from '@goodround/contract';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform, Pressable, Text } from 'react-native';
 import { deviceTimeZone } from '@/utils/deviceTimeZone';
@@ -37,35 +37,37 @@ export function DateTimeField({ mode, value, onChange, ...labels }: DateTimeFiel
     onChange(toWallTime(date, ZONE)[mode === 'date' ? 'day' : 'time']);
   }
 
-  const picker = { testID: 'date-time-picker', mode, timeZoneName: ZONE };
+  // Android's picker is a dialog of its own.
+  function open(): void {
+    Keyboard.dismiss();
+    const start = toDate(mode, value);
+    if (Platform.OS !== 'android') return setPicking(start);
+    DateTimePickerAndroid.open({
+      mode,
+      timeZoneName: ZONE,
+      value: start,
+      onValueChange: (_event, date) => pick(date),
+    });
+  }
+
   return (
     <Field {...labels}>
       <Pressable
         role="button"
         aria-label={labels.label}
         aria-valuetext={shown}
-        onPress={() => {
-          Keyboard.dismiss();
-          setPicking(toDate(mode, value));
-        }}
+        onPress={open}
         className={`${inputBoxClass(labels.error)} gap-2 px-3 active:opacity-70`}
       >
         <Text className={`flex-1 text-base ${shown ? 'text-ink' : 'text-hint'}`}>{shown || 'Choose'}</Text>
         <Icon name={mode === 'date' ? 'calendar-outline' : 'time-outline'} />
       </Pressable>
-      {/* Android's picker is a dialog of its own. */}
-      {picking && Platform.OS === 'android' && (
-        <DateTimePicker
-          {...picker}
-          value={picking}
-          onValueChange={(_event, date) => pick(date)}
-          onDismiss={close}
-        />
-      )}
-      {picking && Platform.OS === 'ios' && (
+      {picking && (
         <Sheet visible title={labels.label} onClose={close}>
           <DateTimePicker
-            {...picker}
+            testID="date-time-picker"
+            mode={mode}
+            timeZoneName={ZONE}
             display="spinner"
             themeVariant="light"
             value={picking}

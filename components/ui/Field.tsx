@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Text, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export interface FieldLabels {
   label: string;
@@ -14,6 +15,7 @@ export function inputBoxClass(error: string | undefined, focused = false): strin
 }
 
 export function FieldError({ error }: { error?: string }): ReactElement | null {
+  useAnnouncement(error);
   if (!error) return null;
   return (
     <Text role="alert" aria-live="polite" className="text-sm text-danger">

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Text, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { TONES, type Tone } from '@/utils/theme';
 import { Icon, type IconName } from './Icon';
 
@@ -26,6 +27,7 @@ export function Notice({
   children,
   className = '',
 }: NoticeProps): ReactElement | null {
+  useAnnouncement(message);
   if (!message) return null;
   const { color, tint } = TONES[tone];
   return (

@@ -1,13 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Text, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useOffline } from '@/stores/offline';
 import { colors } from '@/utils/theme';
 import { Icon } from './Icon';
 
+const MESSAGE = 'You are offline. Showing saved data.';
+
 /** Sits above every screen. While it shows, it is what clears the status bar. */
 export function OfflineBanner({ children }: { children: ReactNode }): ReactElement {
   const offline = useOffline();
+  useAnnouncement(offline && MESSAGE);
   const insets = useSafeAreaInsets();
   return (
     <>
@@ -18,7 +22,7 @@ export function OfflineBanner({ children }: { children: ReactNode }): ReactEleme
         >
           <Icon name="cloud-offline-outline" size={18} color={colors.caution.DEFAULT} />
           <Text role="alert" aria-live="polite" className="shrink text-sm font-medium text-caution">
-            You are offline. Showing saved data.
+            {MESSAGE}
           </Text>
         </View>
       )}
