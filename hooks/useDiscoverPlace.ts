@@ -2,8 +2,8 @@ import { milesBetween, type Point } from '@goodround/contract';
 import { useEffect, useRef, useState } from 'react';
 import { findPlace, namePoint } from '@/api/discovery';
 import { useOffline } from '@/stores/offline';
-import { rememberedPlaces, useRememberedPlaces, type NamedPoint } from '@/stores/places';
-import { useSession, useUser } from '@/stores/session';
+import { rememberedPlaces, useCurrentSearch, useRememberedPlaces, type NamedPoint } from '@/stores/places';
+import { useUser } from '@/stores/session';
 import { devicePosition } from '@/utils/devicePosition';
 import { onReturnToApp } from '@/utils/onReturnToApp';
 
@@ -44,7 +44,7 @@ export function useDiscoverPlace(): DiscoverPlace {
   const offline = useOffline();
   const lastShown = useRememberedPlaces((places) => places.lastShown);
   const [start, setStart] = useState<NamedPoint | null>();
-  const [chosen, setChosen] = useState<NamedPoint>();
+  const chosen = useCurrentSearch((search) => search.chosen);
   const [locationFailed, setLocationFailed] = useState(false);
   const latestChoice = useRef(0);
 
@@ -63,14 +63,6 @@ export function useDiscoverPlace(): DiscoverPlace {
     };
   }, [homeZip]);
 
-  useEffect(
-    () =>
-      useSession.subscribe(({ user }, before) => {
-        if (before.user && before.user.id !== user?.id) setChosen(undefined);
-      }),
-    [],
-  );
-
   // A slow answer for an earlier choice never replaces a later one.
   async function choose(finding: NamedPoint | Promise<NamedPoint | null>): Promise<void> {
     const choice = ++latestChoice.current;
@@ -80,7 +72,7 @@ export function useDiscoverPlace(): DiscoverPlace {
     if (!found) return;
     // The device's position is the start, not a choice, so that it goes on following the device.
     if (found.label === DEVICE_LABEL) setStart(found);
-    setChosen(found.label === DEVICE_LABEL ? undefined : found);
+    useCurrentSearch.setState({ chosen: found.label === DEVICE_LABEL ? undefined : found });
   }
 
   return {

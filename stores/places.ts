@@ -1,7 +1,8 @@
-import type { Point } from '@goodround/contract';
+import type { DiscoverKind, Point } from '@goodround/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { tabStorage } from '@/utils/tabStorage';
 
 export interface NamedPoint extends Point {
   label: string;
@@ -23,6 +24,17 @@ export async function rememberedPlaces(): Promise<RememberedPlaces> {
   return useRememberedPlaces.getState();
 }
 
+interface CurrentSearch {
+  /** Takes the place of the one that Discover starts from. */
+  chosen?: NamedPoint;
+  kind?: DiscoverKind;
+}
+
+export const useCurrentSearch = create<CurrentSearch>()(
+  persist((): CurrentSearch => ({}), { name: 'search', storage: createJSONStorage(() => tabStorage) }),
+);
+
 export function forgetPlaces(): void {
+  useCurrentSearch.setState({}, true);
   useRememberedPlaces.setState({}, true);
 }

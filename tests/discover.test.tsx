@@ -51,7 +51,6 @@ test("with location permitted, the map marks the results and draws the selected 
   await sees('First Raft');
   await tap('Map');
   fireEvent.press(await screen.findByLabelText('First Raft, and 1 more here'));
-  fireEvent.press(screen.getByLabelText('First Raft, and 1 more here'));
   await sees('Second Raft');
   expect(screen.UNSAFE_getByType('Circle').props.radius).toBeCloseTo(8046.72);
 

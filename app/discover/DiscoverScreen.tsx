@@ -1,4 +1,3 @@
-import type { DiscoverKind } from '@goodround/contract';
 import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Results } from '@/components/discover/Results';
@@ -11,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { Spinner } from '@/components/ui/Spinner';
 import { useDiscoverPlace } from '@/hooks/useDiscoverPlace';
+import { useCurrentSearch } from '@/stores/places';
 import type { TabProps } from '@/types/navigation';
 import { colors } from '@/utils/theme';
 
@@ -22,7 +22,7 @@ const KINDS = [
 
 export function DiscoverScreen({ navigation }: TabProps<'Discover'>): ReactElement {
   const { place, chooseTyped, choosePoint, locate, locationFailed } = useDiscoverPlace();
-  const [kind, setKind] = useState<DiscoverKind>('nonprofits');
+  const kind = useCurrentSearch((search) => search.kind ?? 'nonprofits');
   const [showsMap, setShowsMap] = useState(false);
   const hasPlace = Boolean(place);
 
@@ -60,7 +60,12 @@ export function DiscoverScreen({ navigation }: TabProps<'Discover'>): ReactEleme
           tone="caution"
           message={locationFailed ? 'Your location is not available. Type a ZIP code or city instead.' : null}
         />
-        <Segments label="What to find" options={KINDS} value={kind} onChange={setKind} />
+        <Segments
+          label="What to find"
+          options={KINDS}
+          value={kind}
+          onChange={(next) => useCurrentSearch.setState({ kind: next })}
+        />
       </View>
       {place && (
         <Results

@@ -1,7 +1,7 @@
 import { centerOf, METERS_PER_MILE, roundPoint, toRadians, type Point } from '@goodround/contract';
 import Constants, { ExecutionEnvironment } from 'expo-constants';
 import { Fragment, useEffect, useRef, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 import MapView, { Circle, Marker, type LatLng, type Region } from 'react-native-maps';
 import { Notice } from '@/components/ui/Notice';
 import { MILES_PER_DEGREE, type MapFrame } from '@/utils/mapFrame';
@@ -19,8 +19,8 @@ function toRegion({ center, radiusMiles }: MapFrame): Region {
   return { ...toLatLng(center), latitudeDelta: Math.min(90, span), longitudeDelta };
 }
 
-function radiusOf({ latitude, latitudeDelta, longitudeDelta }: Region): number {
-  return (Math.min(latitudeDelta, longitudeDelta * Math.cos(toRadians(latitude))) * MILES_PER_DEGREE) / 2;
+function milesAcross({ latitude, longitudeDelta }: Region): number {
+  return longitudeDelta * Math.cos(toRadians(latitude)) * MILES_PER_DEGREE;
 }
 
 // Android's map ends the whole app where its key is missing. Expo Go brings its own.
@@ -40,7 +40,8 @@ export function AreaMap({
 }: AreaMapProps): ReactElement {
   const map = useRef<MapView>(null);
   const wasDragged = useRef(false);
-  const [shownMiles, setShownMiles] = useState(frame.radiusMiles);
+  const [shownMiles, setShownMiles] = useState(2 * frame.radiusMiles);
+  const { width } = useWindowDimensions();
   const { lat, lng } = frame.center;
   useEffect(() => {
     map.current?.animateToRegion(toRegion({ center: { lat, lng }, radiusMiles: frame.radiusMiles }));
@@ -49,7 +50,7 @@ export function AreaMap({
   if (lacksKey)
     return <Notice message="This build has no map. Everything else here works." className="m-3" />;
 
-  const markers = markersAt?.(shownMiles) ?? [];
+  const markers = markersAt?.(shownMiles / width) ?? [];
   // Android's map loses track of a child put in among others, and does not redraw a marker whose color changes.
   // So all are replaced together.
   const contents = [
@@ -72,11 +73,14 @@ export function AreaMap({
       moveOnMarkerPress={false}
       poiClickEnabled={false}
       userInterfaceStyle="light"
-      onPress={({ nativeEvent }) => events.onPress?.(fromLatLng(nativeEvent.coordinate))}
+      // A press on a marker can reach the map too.
+      onPress={({ nativeEvent }) =>
+        nativeEvent.action === 'marker-press' || events.onPress?.(fromLatLng(nativeEvent.coordinate))
+      }
       // Only Google's map says whether a move was a gesture, so the drag is noted here for both.
       onPanDrag={() => (wasDragged.current = true)}
       onRegionChangeComplete={(region) => {
-        setShownMiles(radiusOf(region));
+        setShownMiles(milesAcross(region));
         if (wasDragged.current) events.onPanned?.(fromLatLng(region));
         wasDragged.current = false;
       }}

@@ -14,6 +14,7 @@ export function AreaMap(props: AreaMapProps): ReactElement {
     staleTime: Infinity,
     structuralSharing: false,
     networkMode: 'always',
+    refetchOnReconnect: true,
     meta: { persist: false },
   });
   if (data) return <data.OutlineMap {...props} />;

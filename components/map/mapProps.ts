@@ -22,8 +22,8 @@ export interface AreaMapProps {
   /** The map moves here whenever this changes. */
   frame: MapFrame;
   circles?: MapCircle[];
-  /** Given the radius in view, so that markers which would overlap can be joined. */
-  markersAt?: (radiusMiles: number) => MapMarker[];
+  /** Given the map's scale, so that markers which would overlap can be joined. */
+  markersAt?: (milesPerPoint: number) => MapMarker[];
   /** The searched point. */
   point?: Point;
   /** For a map that only illustrates, on a screen that scrolls. */

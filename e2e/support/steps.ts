@@ -7,6 +7,7 @@ import { expect } from './fixtures';
 export const text = (page, words) => page.getByText(words).filter({ visible: true }).first();
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const field = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+export const rows = (page) => page.getByRole('button', { name: /Serves your area/ });
 
 export const sees = (page, words) => expect(text(page, words)).toBeVisible();
 export const tap = (page, name) => button(page, name).first().click();
@@ -33,6 +34,7 @@ export async function openAs(page, person, path = '/') {
   await page.evaluate(
     (session) => {
       localStorage.clear();
+      sessionStorage.clear();
       localStorage.setItem('session', session);
     },
     JSON.stringify({ state, version: 0 }),

@@ -8,7 +8,7 @@ import { MarkerFace, PointFace } from '@/components/map/MarkerFace';
 import { IconButton } from '@/components/ui/IconButton';
 import { MILES_PER_DEGREE, type MapFrame } from '@/utils/mapFrame';
 import { BaseMap } from './BaseMap';
-import { pixelOf, pointAt, projectionOf, type Size } from './projection';
+import { milesPerPixel, pixelOf, pointAt, projectionOf, type Size } from './projection';
 
 const TAP_SLOP = 6;
 const ZOOM_RANGE_MILES = { min: 1, max: 2500 };
@@ -127,7 +127,7 @@ export function OutlineMap({
               <PointFace />
             </View>
           )}
-          {markersAt?.(view.radiusMiles)
+          {markersAt?.(milesPerPixel(view, size))
             .filter(isInView)
             .map((marker) => (
               <Pressable
@@ -144,12 +144,12 @@ export function OutlineMap({
         </>
       )}
       {!fixed && (
-        <View className="absolute bottom-6 right-2 z-30 rounded-xl border border-line bg-surface">
+        <View className="absolute right-2 top-2 z-30 rounded-xl border border-line bg-surface">
           <IconButton icon="add" label="Zoom in" onPress={() => zoom(1 / 2)} />
           <IconButton icon="remove" label="Zoom out" onPress={() => zoom(2)} />
         </View>
       )}
-      <Text className="pointer-events-none absolute bottom-0 right-0 bg-surface px-1 text-[10px] text-muted">
+      <Text className="pointer-events-none absolute left-0 top-0 bg-surface px-1 text-[10px] text-muted">
         GeoNames · US Census
       </Text>
     </View>

@@ -9,15 +9,19 @@ export interface Size {
 
 const MAX_LATITUDE = 80;
 
+export function milesPerPixel({ radiusMiles }: MapFrame, { width, height }: Size): number {
+  return (2 * radiusMiles) / Math.min(width, height);
+}
+
 /** Turned to face the frame's centre, so that the 180th meridian is never an edge. */
-export function projectionOf({ center, radiusMiles }: MapFrame, { width, height }: Size): GeoProjection {
+export function projectionOf(frame: MapFrame, size: Size): GeoProjection {
+  const [{ center }, { width, height }] = [frame, size];
   const lat = Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, center.lat));
-  const pixelsPerMile = Math.min(width, height) / 2 / radiusMiles;
   return (
     geoMercator()
       .rotate([-center.lng, 0])
       .center([0, lat])
-      .scale(pixelsPerMile * EARTH_RADIUS_MILES * Math.cos(toRadians(lat)))
+      .scale((EARTH_RADIUS_MILES * Math.cos(toRadians(lat))) / milesPerPixel(frame, size))
       .translate([width / 2, height / 2])
       // A margin is drawn too, for a drag to bring into view.
       .clipExtent([
