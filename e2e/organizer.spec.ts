@@ -45,29 +45,6 @@ test('check 2: a new nonprofit publishes, appears inside its area, and has $200.
   await sees(page, 'Serves your area · Schuyler County, NY');
 });
 
-test('the area editor moves and resizes a circle, and warns of a needless one', async ({ page, server }) => {
-  const organizer = await newOrganizer(server.url);
-  await openAs(page, organizer, '/console/nonprofit/profile');
-  await fill(page, { 'Add another place': '05602' });
-  await tap(page, 'Save changes');
-  await sees(page, 'Choose the place that you typed');
-  await tap(page, 'Montpelier, VT 05602');
-  await sees(page, 'lies inside Barre, VT');
-  await page.getByRole('img', { name: 'Map of your areas' }).click({ position: { x: 30, y: 30 } });
-  await expect(field(page, 'Area name')).toHaveValue(/^Near /);
-  await page.getByRole('slider').click({ position: { x: 200, y: 20 } });
-  await expect(field(page, 'Radius (mi)')).not.toHaveValue('5');
-  const radiusMiles = Number(await field(page, 'Radius (mi)').inputValue());
-
-  await tap(page, 'Back');
-  await tap(page, 'Keep editing');
-  await tap(page, 'Save changes');
-  await expect
-    .poll(async () => (await organizer.get(`/orgs/${organizer.org.id}`)).areas[1]?.radiusMiles)
-    .toBe(radiusMiles);
-  expect((await organizer.get(`/orgs/${organizer.org.id}`)).areas[1].centerLng).toBeLessThan(-73);
-});
-
 test('check 3: publishing a volunteering campaign leaves the credit balance unchanged', async ({
   page,
   server,

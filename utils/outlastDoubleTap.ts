@@ -1,4 +1,4 @@
-const DOUBLE_TAP_MS = 500;
+export const DOUBLE_TAP_MS = 500;
 
 /**
  * For an action that takes its button away. However quick the answer, the button stays long enough to take the

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
-import { faultIn, type AreaDraft } from '@/utils/areaDrafts';
+import type { AreaDraft } from '@/utils/areaDrafts';
 
 interface AreaChipsProps {
   areas: AreaDraft[];
@@ -19,8 +19,7 @@ export function AreaChips({ areas, openIndex, onOpen }: AreaChipsProps): ReactEl
         {areas.map((area, index) => (
           <Chip
             key={index}
-            icon={faultIn(area) ? 'alert-circle' : undefined}
-            label={`${area.label} · ${area.radiusMiles} mi`}
+            label={`${index + 1}. ${area.label} · ${area.radiusMiles} mi`}
             selected={index === openIndex}
             onPress={() => onOpen(index)}
           />

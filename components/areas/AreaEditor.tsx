@@ -1,16 +1,17 @@
-import { centerOf, MAX_AREAS, milesBetween, type Place, type Point } from '@goodround/contract';
-import { startTransition, useEffect, useRef, useState, type ReactElement } from 'react';
+import { MAX_AREAS, type Place } from '@goodround/contract';
+import { startTransition, useState, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
-import { namePoint } from '@/api/discovery';
-import { AreaMap } from '@/components/map/AreaMap';
 import { PlaceField } from '@/components/places/PlaceField';
+import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
+import { useAreaEditing } from '@/hooks/useAreaEditing';
 import { useCoverage } from '@/hooks/useCoverage';
-import { areaOfPlace, drawableArea, type AreaDraft } from '@/utils/areaDrafts';
-import { circleAt, frameAround } from '@/utils/mapFrame';
+import { useReveal } from '@/hooks/useReveal';
+import { drawableArea, type AreaDraft } from '@/utils/areaDrafts';
 import { AreaCard } from './AreaCard';
 import { AreaChips } from './AreaChips';
+import { EditorMap } from './EditorMap';
 import { ReachCheck } from './ReachCheck';
 
 interface AreaEditorProps {
@@ -23,67 +24,39 @@ interface AreaEditorProps {
   onHold: (reason: string | undefined) => void;
 }
 
-const PLACE_NAME = /, [A-Z]{2}( \d{5})?$|^Point on the map$/;
-
 export function AreaEditor({ areas, onChange, single, error, onHold }: AreaEditorProps): ReactElement {
-  const [openIndex, setOpenIndex] = useState(0);
+  const editing = useAreaEditing(areas, onChange);
   const [slidingMiles, setSlidingMiles] = useState<number>();
   const [checkedPlace, setCheckedPlace] = useState<Place>();
-  const latestAreas = useRef(areas);
-  useEffect(() => void (latestAreas.current = areas));
-
-  const drawable = areas.flatMap((draft, index) => {
-    const area = drawableArea(draft);
-    return area ? [{ area, index }] : [];
-  });
-  const live = drawable.map(({ area, index }) =>
+  const [mapAndCard, revealMap] = useReveal();
+  const { openIndex } = editing;
+  const open = areas[openIndex];
+  const live = areas.map((area, index) =>
     index === openIndex && slidingMiles ? { ...area, radiusMiles: slidingMiles } : area,
   );
-  const coverage = useCoverage(live);
-  const open = areas[openIndex];
+  const circles = live.flatMap((draft) => drawableArea(draft) ?? []);
+  const coverage = useCoverage(circles);
 
   function change(changes: Partial<AreaDraft>): void {
     setSlidingMiles(undefined);
-    onChange(areas.map((area, at) => (at === openIndex ? { ...area, ...changes } : area)));
+    editing.change(changes);
   }
 
-  function add(place: Place): void {
-    const kept = single ? [] : areas;
-    onChange([...kept, areaOfPlace(place)]);
-    setOpenIndex(kept.length);
+  function choose(index: number): void {
+    editing.open(index);
+    revealMap();
   }
 
-  function remove(): void {
-    onChange(areas.filter((_, at) => at !== openIndex));
-    setOpenIndex(Math.max(0, openIndex - 1));
-  }
-
-  // A place's name would no longer be true of it, but a name of the owner's own stays.
-  async function moveTo(point: Point): Promise<void> {
-    const oldLabel = open?.label;
-    change({ centerLat: point.lat, centerLng: point.lng });
-    if (!PLACE_NAME.test(oldLabel ?? '')) return;
-    const label = await namePoint(point);
-    const isMoved = (area: AreaDraft): boolean =>
-      area.label === oldLabel && milesBetween(point, centerOf(area)) === 0;
-    onChange(latestAreas.current.map((area) => (isMoved(area) ? { ...area, label } : area)));
-  }
-
-  // The frame leaves out a slide under way, so that the map holds still while the circle grows.
-  const framed = [...drawable.map(({ area }) => area), ...(checkedPlace ? [circleAt(checkedPlace, 1)] : [])];
-  const frame = frameAround(framed.length > 0 ? framed : areas.map((area) => circleAt(centerOf(area), 10)));
+  const addLabel = open ? 'Add another place' : 'Add a place you serve';
+  const undoButton = editing.undo && (
+    <Button compact variant="plain" icon="arrow-undo-outline" label="Undo" onPress={editing.undo} />
+  );
   return (
     <View className="gap-3">
-      {single || areas.length < MAX_AREAS ? (
+      {areas.length < MAX_AREAS ? (
         <PlaceField
-          label={
-            single
-              ? 'Move it to another place'
-              : areas.length > 0
-                ? 'Add another place'
-                : 'Add a place you serve'
-          }
-          onPick={add}
+          label={single ? 'Move it to another place' : addLabel}
+          onPick={(place) => editing.add(place, single)}
           onUnfinished={(isUnfinished) =>
             onHold(isUnfinished ? 'Choose the place that you typed from its list, or clear it.' : undefined)
           }
@@ -93,22 +66,15 @@ export function AreaEditor({ areas, onChange, single, error, onHold }: AreaEdito
           message={`That is the most areas a profile can have: ${MAX_AREAS}. Remove one to add another.`}
         />
       )}
-      {!open ? (
-        <FieldError error={error} />
-      ) : (
-        <>
-          <View className="h-64 overflow-hidden rounded-xl border border-line">
-            <AreaMap
-              label="Map of your areas"
-              frame={{ ...frame, radiusMiles: frame.radiusMiles * 1.25 }}
-              circles={live.map((area, at) => ({ ...area, faint: drawable[at]?.index !== openIndex }))}
-              point={checkedPlace}
-              onPress={moveTo}
-            />
+      {open ? (
+        <View ref={mapAndCard} className="gap-3">
+          <EditorMap areas={live} editing={editing} checkedPoint={checkedPlace} />
+          <View className="flex-row items-center">
+            <Text className="flex-1 text-sm text-muted">
+              Tap the map to move this circle. Its center is public, so keep it off a private address.
+            </Text>
+            {undoButton}
           </View>
-          <Text className="text-sm text-muted">
-            Tap the map to move the circle. Its center is public, so keep it off a private address.
-          </Text>
           <AreaCard
             key={openIndex}
             area={open}
@@ -116,12 +82,17 @@ export function AreaEditor({ areas, onChange, single, error, onHold }: AreaEdito
             // The thumb moves at once, and the circle and the words follow without holding it up.
             onSlide={(miles) => startTransition(() => setSlidingMiles(miles))}
             onChange={change}
-            onRemove={single ? undefined : remove}
+            onRemove={single ? undefined : editing.remove}
           />
           <Notice message={coverage?.summary} />
           <Notice tone="caution" message={coverage?.warnings.map(({ message }) => message).join('\n')} />
-          {areas.length > 1 && <AreaChips areas={areas} openIndex={openIndex} onOpen={setOpenIndex} />}
-          {live.length > 0 && <ReachCheck areas={live} place={checkedPlace} onPick={setCheckedPlace} />}
+          {areas.length > 1 && <AreaChips areas={areas} openIndex={openIndex} onOpen={choose} />}
+          <ReachCheck areas={circles} place={checkedPlace} onPick={setCheckedPlace} />
+        </View>
+      ) : (
+        <>
+          <FieldError error={error} />
+          {undoButton}
         </>
       )}
     </View>

@@ -32,7 +32,7 @@ export function ReachCheck({ areas, place, onPick }: ReachCheckProps): ReactElem
         value={place?.label}
         onPick={onPick}
       />
-      {place && <Notice {...verdictOn(place, areas)} />}
+      {place && areas.length > 0 && <Notice {...verdictOn(place, areas)} />}
     </>
   );
 }

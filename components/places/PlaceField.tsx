@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { usePlaceSearch, type PlaceSearch } from '@/hooks/usePlaceSearch';
+import { useReveal } from '@/hooks/useReveal';
 import { colors } from '@/utils/theme';
 
 interface PlaceFieldProps {
@@ -61,6 +62,12 @@ export function PlaceField({
     return () => tell(false);
   }, [isSuggesting]);
 
+  const [field, reveal] = useReveal();
+  const makeRoom = useEffectEvent(reveal);
+  useEffect(() => {
+    if (isSuggesting || value) makeRoom();
+  }, [isSuggesting, search.suggestions.length, search.problem, value]);
+
   const box = (
     <View className="flex-row items-center gap-1">
       <View className="min-h-12 flex-1 flex-row items-center rounded-full border border-outline bg-surface pl-4">
@@ -93,14 +100,16 @@ export function PlaceField({
 
   if (!children) {
     return (
-      <Field label={label}>
-        {box}
-        {isTyping && (
-          <View className="-mx-4">
-            <Suggestions search={search} />
-          </View>
-        )}
-      </Field>
+      <View ref={field}>
+        <Field label={label}>
+          {box}
+          {isTyping && (
+            <View className="-mx-4">
+              <Suggestions search={search} />
+            </View>
+          )}
+        </Field>
+      </View>
     );
   }
   return (

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { RevealContext } from '@/hooks/useReveal';
 
 interface ScreenLayoutProps {
   children: ReactNode;
@@ -14,14 +15,24 @@ interface ScreenLayoutProps {
 
 export function Screen({ children, footer, canvas, flush }: ScreenLayoutProps): ReactElement {
   const bottom = useBottomInset();
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const reveal = useCallback(
+    (part: View) =>
+      part.measureLayout(content.current!, (_left, top) => scroller.current?.scrollTo({ y: top - 12 })),
+    [],
+  );
   return (
     <View className={`flex-1 ${canvas ? 'bg-canvas' : 'bg-surface'}`}>
       <ScrollView
+        ref={scroller}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
         contentContainerStyle={{ flexGrow: 1, paddingBottom: footer ? 0 : bottom }}
       >
-        <View className={`grow ${flush ? 'pb-4' : 'gap-5 p-4'}`}>{children}</View>
+        <View ref={content} className={`grow ${flush ? 'pb-4' : 'gap-5 p-4'}`}>
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
       </ScrollView>
       {footer ? (
         <View

@@ -14,7 +14,7 @@ import {
 } from '../../backend/tests/support/builders';
 import { give, startGift } from '../../backend/tests/support/gifts';
 import { plainPng, upload } from '../../backend/tests/support/pictures';
-import { askForMail, field, searchAt, tap, typePlace } from './steps';
+import { askForMail, field, searchAt, sees, tap, typePlace } from './steps';
 
 const LONG_NAME = 'Greater Washington County Neighbors Helping Neighbors Pantry';
 
@@ -72,12 +72,15 @@ export function screensOf({ organizer, manager, person, drafter, campaign, shift
     await searchAt(page, '10001');
     await tap(page, 'Map');
     await page.getByRole('img', { name: 'Map of the results' }).waitFor();
-    await tap(page, 'Next result');
   };
   const drawAreas = async (page) => {
     await typePlace(page, 'Add a place you serve', 'Schuyler County NY');
-    await typePlace(page, 'Add another place', 'Chemung County');
+    for (const county of ['Steuben', 'Tioga', 'Broome', 'Chemung']) {
+      await typePlace(page, 'Add another place', `${county} County NY`);
+      await sees(page, `${county} County, NY ·`);
+    }
     await typePlace(page, 'Would someone in ___ find us?', 'Ithaca NY');
+    await sees(page, 'Reaches');
     await page.getByRole('img', { name: 'Map of your areas' }).evaluate((map) => map.scrollIntoView());
   };
   const moveAndRemoveShifts = async (page) => {
