@@ -1,5 +1,5 @@
 import { centerOf, milesBetween, type Place, type Point } from '@goodround/contract';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { namePoint } from '@/api/discovery';
 import { areaOfPlace, faultIn, type AreaDraft } from '@/utils/areaDrafts';
 import { DOUBLE_TAP_MS } from '@/utils/outlastDoubleTap';
@@ -29,7 +29,7 @@ export function useAreaEditing(areas: AreaDraft[], onChange: (areas: AreaDraft[]
   useEffect(() => void (latestAreas.current = areas));
 
   // A faulty circle stays open until it is mended, so that its message is never out of sight.
-  const faultyIndex = areas.findIndex(faultIn);
+  const faultyIndex = useMemo(() => areas.findIndex(faultIn), [areas]);
   const openIndex = faultyIndex < 0 ? chosenIndex : faultyIndex;
   const withThisStep = [...steps, { areas, openIndex }];
   const changed = (changes: Partial<AreaDraft>): AreaDraft[] =>

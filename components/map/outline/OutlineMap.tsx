@@ -1,12 +1,12 @@
-import { centerOf, type Point } from '@goodround/contract';
-import { geoCircle, geoPath } from 'd3-geo';
+import type { Point } from '@goodround/contract';
 import { useDeferredValue, useMemo, useState, type PointerEvent, type ReactElement } from 'react';
 import { Pressable, Text, View } from 'react-native';
-import Svg, { Circle, G, Path } from 'react-native-svg';
-import { circleColors, type AreaMapProps } from '@/components/map/mapProps';
+import Svg, { G } from 'react-native-svg';
+import type { AreaMapProps } from '@/components/map/mapProps';
 import { MarkerFace, PointFace } from '@/components/map/MarkerFace';
 import { IconButton } from '@/components/ui/IconButton';
-import { MILES_PER_DEGREE, type MapFrame } from '@/utils/mapFrame';
+import type { MapFrame } from '@/utils/mapFrame';
+import { AreaCircle } from './AreaCircle';
 import { BaseMap } from './BaseMap';
 import { milesPerPixel, pixelOf, pointAt, projectionOf, type Size } from './projection';
 
@@ -44,7 +44,6 @@ export function OutlineMap({
   );
   const view = moved?.from === asked ? moved.to : asked;
   const projection = projectionOf(view, size);
-  const path = geoPath(projection).digits(1);
 
   function zoom(factor: number): void {
     const miles = Math.min(ZOOM_RANGE_MILES.max, Math.max(ZOOM_RANGE_MILES.min, view.radiusMiles * factor));
@@ -103,19 +102,9 @@ export function OutlineMap({
             <Svg width={size.width} height={size.height}>
               <G transform={`translate(${drag?.x ?? 0} ${drag?.y ?? 0})`}>
                 <BaseMap view={view} size={size} />
-                {circles.map((circle, index) => {
-                  const outline = geoCircle()
-                    .center([circle.centerLng, circle.centerLat])
-                    .radius(circle.radiusMiles / MILES_PER_DEGREE)
-                    .precision(3)();
-                  const [cx, cy] = pixelOf(projection, centerOf(circle));
-                  return (
-                    <G key={index}>
-                      <Path d={path(outline) ?? ''} strokeWidth={2} {...circleColors(circle)} />
-                      <Circle cx={cx} cy={cy} r={4} fill={circleColors(circle).stroke} />
-                    </G>
-                  );
-                })}
+                {circles.map((circle, index) => (
+                  <AreaCircle key={index} {...circle} view={view} size={size} />
+                ))}
               </G>
             </Svg>
           </div>
