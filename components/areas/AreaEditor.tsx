@@ -31,10 +31,10 @@ export function AreaEditor({ areas, onChange, single, error, onHold }: AreaEdito
   const [mapAndCard, revealMap] = useReveal();
   const { openIndex } = editing;
   const open = areas[openIndex];
-  const live = areas.map((area, index) =>
-    index === openIndex && slidingMiles ? { ...area, radiusMiles: slidingMiles } : area,
+  const drawn = areas.map((area, index) =>
+    drawableArea(index === openIndex && slidingMiles ? { ...area, radiusMiles: slidingMiles } : area),
   );
-  const circles = live.flatMap((draft) => drawableArea(draft) ?? []);
+  const circles = drawn.filter((area) => area !== undefined);
   const coverage = useCoverage(circles);
 
   function change(changes: Partial<AreaDraft>): void {
@@ -68,7 +68,7 @@ export function AreaEditor({ areas, onChange, single, error, onHold }: AreaEdito
       )}
       {open ? (
         <View ref={mapAndCard} className="gap-3">
-          <EditorMap areas={live} editing={editing} checkedPoint={checkedPlace} />
+          <EditorMap drawn={drawn} editing={editing} checkedPoint={checkedPlace} />
           <View className="flex-row items-center">
             <Text className="flex-1 text-sm text-muted">
               Tap the map to move this circle. Its center is public, so keep it off a private address.
